@@ -1,0 +1,16 @@
+import { FakeFileStorage } from './FakeFileStorage';
+import { FakeImageResizer } from './FakeImageResizer';
+import { FakePhotoLibrary } from './FakePhotoLibrary';
+import { FakePhotoPicker } from './FakePhotoPicker';
+import { FakeStorySharing } from './FakeStorySharing';
+
+export const storyServices = {
+  photoPicker: new FakePhotoPicker(),
+  imageResizer: new FakeImageResizer(),
+  photoLibrary: new FakePhotoLibrary(),
+  fileStorage: new FakeFileStorage(),
+  storySharing: new FakeStorySharing(),
+};
+
+// Playwright and the browser console read the saved and shared images here.
+window.storyServices = storyServices;
