@@ -1,0 +1,76 @@
+const brandColors = {
+  onPrimary: '#FFFFFF',
+  onPrimarySecondary: '#EDE4FF',
+  onPrimaryFill: 'rgba(255, 255, 255, 0.18)',
+  gradientStart: '#7C3AED',
+  gradientEnd: '#4C1D95',
+  dangerFill: '#C2262E',
+  mediaScrim: 'rgba(15, 12, 23, 0.55)',
+};
+
+export const lightColors = {
+  ...brandColors,
+  primary: '#6D28D9',
+  accent: '#6D28D9',
+  accentTint: '#F0E9FD',
+  background: '#F8F6FC',
+  surface: '#FFFFFF',
+  surfaceRaised: '#FFFFFF',
+  controlFill: '#EFEBF6',
+  border: '#ECE7F4',
+  borderStrong: '#D6CFE4',
+  textPrimary: '#15111F',
+  textSecondary: '#565068',
+  textTertiary: '#6F6984',
+  success: '#15803D',
+  successTint: '#E7F7EC',
+  warning: '#B45309',
+  warningTint: '#FEF3DC',
+  danger: '#C2262E',
+  dangerTint: '#FDEBEC',
+  info: '#0369A1',
+  infoTint: '#E4F3FC',
+  pink: '#BE185D',
+  pinkTint: '#FCE9F2',
+  backdrop: 'rgba(21, 17, 31, 0.45)',
+};
+
+export const darkColors = {
+  ...brandColors,
+  primary: '#7C3AED',
+  accent: '#B79CFF',
+  accentTint: '#2A1F47',
+  background: '#0F0C17',
+  surface: '#1A1526',
+  surfaceRaised: '#3A3153',
+  controlFill: '#241D34',
+  border: '#282137',
+  borderStrong: '#433A5C',
+  textPrimary: '#F5F2FB',
+  textSecondary: '#B3ADC6',
+  textTertiary: '#958FAB',
+  success: '#4ADE80',
+  successTint: '#12301F',
+  warning: '#FBBF24',
+  warningTint: '#38290E',
+  danger: '#FB8A8A',
+  dangerTint: '#3B1A1E',
+  info: '#5CC4F5',
+  infoTint: '#102C3D',
+  pink: '#F78FBF',
+  pinkTint: '#3A1729',
+  backdrop: 'rgba(0, 0, 0, 0.62)',
+};
+
+/** Pairs each tone's foreground with the tint on which it has 4.5:1 contrast. */
+export function createTones(colors) {
+  return {
+    accent: { foreground: colors.accent, tint: colors.accentTint },
+    success: { foreground: colors.success, tint: colors.successTint },
+    warning: { foreground: colors.warning, tint: colors.warningTint },
+    danger: { foreground: colors.danger, tint: colors.dangerTint },
+    info: { foreground: colors.info, tint: colors.infoTint },
+    pink: { foreground: colors.pink, tint: colors.pinkTint },
+    neutral: { foreground: colors.textSecondary, tint: colors.controlFill },
+  };
+}
