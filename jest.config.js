@@ -9,6 +9,7 @@ const TRANSFORMED_PACKAGES = [
   'd3-[^/]+',
   'internmap',
   '@noble',
+  '@scure',
   '@open-draft',
   'rettime',
   'until-async',

@@ -1,0 +1,81 @@
+import { createHmac, randomInt, randomUUID } from 'node:crypto';
+
+function createNumericId() {
+  return String(randomInt(1e13, 1e14));
+}
+
+/** Plays the Instagram side of one workspace: posts signed webhooks and reads the sent DMs. */
+export function createInstagram(publicApi, standInApi, workspace) {
+  const account = { id: workspace.socialAccountId };
+
+  async function sendEntry(entry) {
+    const body = JSON.stringify({ object: 'instagram', entry: [{ ...account, ...entry }] });
+    const signature = createHmac('sha256', workspace.instagramAppSecret).update(body).digest('hex');
+    await publicApi.post('/webhooks/instagram', body, {
+      'Content-Type': 'application/json',
+      'X-Hub-Signature-256': `sha256=${signature}`,
+    });
+  }
+
+  /** `fields` extend the webhook's `message` object. Resolves to the message ID. */
+  async function sendMessage(sender, recipient, { sentAt = new Date(), ...fields }) {
+    const message = { mid: randomUUID(), ...fields };
+    const event = {
+      sender: { id: sender.id },
+      recipient: { id: recipient.id },
+      timestamp: sentAt.getTime(),
+      message,
+    };
+    await sendEntry({ time: Date.now(), messaging: [event] });
+    return message.mid;
+  }
+
+  /** Registers the profile that the server fetches after this user's first message. */
+  async function createUser(username, profile) {
+    const user = { id: createNumericId(), username, ...profile };
+    await standInApi.put(`/instagram/control/profiles/${user.id}`, { username, ...profile });
+    return user;
+  }
+
+  function sendDirectMessage(user, text, options) {
+    return sendMessage(user, account, { text, ...options });
+  }
+
+  function sendStoryReply(user, text, options) {
+    const story = { id: createNumericId(), url: `${workspace.apiUrl}/expired-story.jpg` };
+    return sendDirectMessage(user, text, { reply_to: { story }, ...options });
+  }
+
+  /** Reports a message that the account sent to `user`, as from Instagram's own app. */
+  function sendEcho(user, text, options) {
+    return sendMessage(account, user, { text, is_echo: true, ...options });
+  }
+
+  /** Resolves to the comment ID. */
+  async function sendComment(user, text, { sentAt = new Date() } = {}) {
+    const comment = {
+      id: createNumericId(),
+      from: { id: user.id, username: user.username },
+      media: { id: createNumericId(), media_product_type: 'REELS' },
+      text,
+    };
+    // Unlike a message's, a comment's time is in seconds.
+    const time = Math.floor(sentAt.getTime() / 1000);
+    await sendEntry({ time, changes: [{ field: 'comments', value: comment }] });
+    return comment.id;
+  }
+
+  function listSentMessages() {
+    return standInApi.get(`/instagram/control/accounts/${account.id}/messages`);
+  }
+
+  return {
+    createUser,
+    listSentMessages,
+    sendComment,
+    sendDirectMessage,
+    sendEcho,
+    sendEntry,
+    sendStoryReply,
+  };
+}
