@@ -1,4 +1,4 @@
-import { PhotoAccessDeniedError } from '../../src/native/PhotoAccessDeniedError';
+import { PhotoAccessDeniedError } from '../../src/utils/PhotoAccessDeniedError';
 import { isSettingEnabled, PHOTO_ACCESS_DENIED_KEY } from './deviceSettings';
 import { createImageLog } from './imageLog';
 

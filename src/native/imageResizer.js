@@ -1,8 +1,14 @@
 import ImageEditor from '@react-native-community/image-editor';
+import { Image } from 'react-native';
 
 const JPEG_QUALITY = 0.88;
 
 export const imageResizer = {
+  /** Resolves with `{width, height}` in pixels, after EXIF rotation. */
+  measureImage(uri) {
+    return Image.getSize(uri);
+  },
+
   /**
    * Scales `image` to `size` and resolves with the URI of a temporary file.
    *

@@ -1,7 +1,7 @@
 import { CameraRoll } from '@react-native-camera-roll/camera-roll';
 import { PermissionsAndroid, Platform } from 'react-native';
 
-import { PhotoAccessDeniedError } from './PhotoAccessDeniedError';
+import { PhotoAccessDeniedError } from '../utils/PhotoAccessDeniedError';
 
 const SCOPED_STORAGE_API_LEVEL = 29;
 const IOS_DENIAL_CODES = [

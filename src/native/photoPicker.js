@@ -1,6 +1,6 @@
 import { launchImageLibrary } from 'react-native-image-picker';
 
-import { PhotoAccessDeniedError } from './PhotoAccessDeniedError';
+import { PhotoAccessDeniedError } from '../utils/PhotoAccessDeniedError';
 
 export const photoPicker = {
   /**

@@ -1,4 +1,4 @@
-import { PhotoAccessDeniedError } from '../../src/native/PhotoAccessDeniedError';
+import { PhotoAccessDeniedError } from '../../src/utils/PhotoAccessDeniedError';
 
 class FakePhotoPicker {
   nextPhotos = [];
@@ -13,6 +13,12 @@ class FakePhotoPicker {
 }
 
 class FakeImageResizer {
+  /** Reads the size from the end of a `resizeImage` result. */
+  async measureImage(uri) {
+    const [, width, height] = uri.match(/@(\d+)x(\d+)\.\w+$/);
+    return { width: Number(width), height: Number(height) };
+  }
+
   /** The result names its source and its size, as in `photo.heic@960x1280.jpeg`. */
   async resizeImage({ uri }, { width, height }, format) {
     return `${uri}@${width}x${height}.${format}`;

@@ -1,0 +1,1 @@
+"""Story text from an operator-configured vision model."""
