@@ -1,0 +1,1 @@
+"""The Instagram API with Instagram Login: webhook parsing and an HTTP client."""
