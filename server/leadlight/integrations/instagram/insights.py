@@ -119,7 +119,9 @@ class InsightsApi:
 
     def fetch_media_insights(self, access_token: str, media_id: str) -> MediaInsights:
         """Raise `PermanentError` for media that predates the professional account."""
-        metrics = self._fetch_metrics(access_token, media_id, {"metric": "views,reach,saved,shares"})
+        metrics = self._fetch_metrics(
+            access_token, media_id, {"metric": "views,reach,saved,shares"}
+        )
         values = {metric.name: metric.value for metric in metrics}
         return MediaInsights(
             views=values.get("views"),
