@@ -28,9 +28,7 @@ export class FakeFileStorage {
   async listFileNames(directory) {
     const prefix = `${directory}/`;
     const paths = await keys(this.#store);
-    return paths
-      .filter(path => path.startsWith(prefix))
-      .map(path => path.slice(prefix.length));
+    return paths.filter((path) => path.startsWith(prefix)).map((path) => path.slice(prefix.length));
   }
 
   deleteFile(path) {

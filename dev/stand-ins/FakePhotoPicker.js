@@ -2,7 +2,7 @@ import { PhotoAccessDeniedError } from '../../src/utils/PhotoAccessDeniedError';
 import { isSettingEnabled, PHOTO_ACCESS_DENIED_KEY } from './deviceSettings';
 
 function chooseFiles({ multiple }) {
-  return new Promise(resolve => {
+  return new Promise((resolve) => {
     const input = document.createElement('input');
     Object.assign(input, { type: 'file', accept: 'image/*', multiple });
     input.addEventListener('change', () => resolve(Array.from(input.files)));

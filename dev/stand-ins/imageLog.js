@@ -4,7 +4,7 @@ import { createStore, get, update } from 'idb-keyval';
 export function createImageLog(name) {
   const store = createStore(`leadlight-${name}`, 'images');
   return {
-    append: uri => update('uris', (uris = []) => [...uris, uri], store),
+    append: (uri) => update('uris', (uris = []) => [...uris, uri], store),
     list: async () => (await get('uris', store)) ?? [],
   };
 }

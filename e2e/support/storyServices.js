@@ -6,11 +6,7 @@ import {
 } from '../../dev/stand-ins/deviceSettings';
 
 /** Returns a PNG file of one `#RRGGBB` colour, for `choosePhotos`. */
-export function createPhoto({
-  width = 900,
-  height = 1600,
-  color = '#0EA5E9',
-} = {}) {
+export function createPhoto({ width = 900, height = 1600, color = '#0EA5E9' } = {}) {
   const image = new PNG({ width, height });
   image.data.fill(Buffer.from(`${color.slice(1)}FF`, 'hex'));
   return {
@@ -29,10 +25,7 @@ export async function choosePhotos(page, openPicker, files) {
 }
 
 function setDeviceSetting(page, key, isEnabled) {
-  return page.evaluate(
-    entry => localStorage.setItem(...entry),
-    [key, String(isEnabled)],
-  );
+  return page.evaluate((entry) => localStorage.setItem(...entry), [key, String(isEnabled)]);
 }
 
 export function denyPhotoAccess(page) {
@@ -48,15 +41,11 @@ function decodeDataUri(uri) {
 }
 
 export async function readSavedPhotos(page) {
-  const uris = await page.evaluate(() =>
-    window.storyServices.photoLibrary.savedPhotos.list(),
-  );
+  const uris = await page.evaluate(() => window.storyServices.photoLibrary.savedPhotos.list());
   return uris.map(decodeDataUri);
 }
 
 export async function readSharedFrames(page) {
-  const uris = await page.evaluate(() =>
-    window.storyServices.storySharing.sharedFrames.list(),
-  );
+  const uris = await page.evaluate(() => window.storyServices.storySharing.sharedFrames.list());
   return uris.map(decodeDataUri);
 }

@@ -29,11 +29,11 @@ async function writeAtomically(path, write) {
  */
 export const fileStorage = {
   copyFile(sourceUri, path) {
-    return writeAtomically(path, target => FileSystem.cp(sourceUri, target));
+    return writeAtomically(path, (target) => FileSystem.cp(sourceUri, target));
   },
 
   downloadFile({ url, headers }, path) {
-    return writeAtomically(path, async target => {
+    return writeAtomically(path, async (target) => {
       const response = await FileSystem.fetch(url, { headers, path: target });
       if (!response.ok) {
         throw new Error(`GET ${url} returned status ${response.status}`);

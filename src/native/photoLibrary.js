@@ -4,10 +4,7 @@ import { PermissionsAndroid, Platform } from 'react-native';
 import { PhotoAccessDeniedError } from '../utils/PhotoAccessDeniedError';
 
 const SCOPED_STORAGE_API_LEVEL = 29;
-const IOS_DENIAL_CODES = [
-  'E_PHOTO_LIBRARY_AUTH_DENIED',
-  'E_PHOTO_LIBRARY_AUTH_RESTRICTED',
-];
+const IOS_DENIAL_CODES = ['E_PHOTO_LIBRARY_AUTH_DENIED', 'E_PHOTO_LIBRARY_AUTH_RESTRICTED'];
 
 /** iOS prompts during the save, and scoped storage needs no permission. */
 async function requestWritePermission() {

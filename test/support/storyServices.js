@@ -63,8 +63,8 @@ class FakeFileStorage {
 
   async listFileNames(directory) {
     return Array.from(this.contentByPath.keys())
-      .filter(path => path.startsWith(`${directory}/`))
-      .map(path => path.slice(directory.length + 1));
+      .filter((path) => path.startsWith(`${directory}/`))
+      .map((path) => path.slice(directory.length + 1));
   }
 
   async deleteFile(path) {

@@ -1,0 +1,8 @@
+import { MAX_TITLE_LENGTH } from './document/format';
+
+/** Appends `suffix` once, and truncates `title` so that the result fits the limit. */
+export function appendTitleSuffix(title, suffix) {
+  const baseTitle = title.endsWith(suffix) ? title.slice(0, -suffix.length) : title;
+  const characters = Array.from(baseTitle).slice(0, MAX_TITLE_LENGTH - suffix.length);
+  return characters.join('').trimEnd() + suffix;
+}
