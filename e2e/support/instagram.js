@@ -1,7 +1,7 @@
 import { createHmac, randomInt, randomUUID } from 'node:crypto';
 
 function createNumericId() {
-  return String(randomInt(1e13, 1e14));
+  return `178${randomInt(1e13, 1e14)}`;
 }
 
 /** Plays the Instagram side of one workspace: posts signed webhooks and reads the sent DMs. */
@@ -33,7 +33,7 @@ export function createInstagram(publicApi, standInApi, workspace) {
   /** Registers the profile that the server fetches after this user's first message. */
   async function createUser(username, profile) {
     const user = { id: createNumericId(), username, ...profile };
-    await standInApi.put(`/instagram/control/profiles/${user.id}`, { username, ...profile });
+    await standInApi.post('/instagram/control/profiles', user);
     return user;
   }
 
@@ -54,7 +54,8 @@ export function createInstagram(publicApi, standInApi, workspace) {
   /** Resolves to the comment ID. */
   async function sendComment(user, text, { sentAt = new Date() } = {}) {
     const comment = {
-      id: createNumericId(),
+      // The stand-in reads the recipient of a private reply from the comment ID.
+      id: `${createNumericId()}-${user.id}`,
       from: { id: user.id, username: user.username },
       media: { id: createNumericId(), media_product_type: 'REELS' },
       text,
@@ -65,8 +66,15 @@ export function createInstagram(publicApi, standInApi, workspace) {
     return comment.id;
   }
 
-  function listSentMessages() {
-    return standInApi.get(`/instagram/control/accounts/${account.id}/messages`);
+  /** Resolves to `{ messageId, recipientId, commentId, text }` for each DM, oldest first. */
+  async function listSentMessages() {
+    const { items } = await standInApi.get('/instagram/control/sent', { accountId: account.id });
+    return items;
+  }
+
+  /** Makes the stand-in fail or delay this account's calls, as with `{ error: 'window_closed' }`. */
+  async function setBehavior(behavior) {
+    await standInApi.post('/instagram/control/behavior', { accountId: account.id, ...behavior });
   }
 
   return {
@@ -77,5 +85,6 @@ export function createInstagram(publicApi, standInApi, workspace) {
     sendEcho,
     sendEntry,
     sendStoryReply,
+    setBehavior,
   };
 }

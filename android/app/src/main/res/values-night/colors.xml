@@ -1,0 +1,4 @@
+<resources>
+    <color name="accent">#B79CFF</color>
+    <color name="background">#0F0C17</color>
+</resources>
