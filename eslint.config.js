@@ -53,7 +53,7 @@ const IMPORT_BOUNDARIES = [
   },
   {
     target: ['./src/features/*/screens/**', './src/features/*/components/**'],
-    from: ['./src/features/*/api.js', './src/api/client.js'],
+    from: ['./src/features/*/api.js', './src/*/client.js'],
     message: 'A screen or component reaches the API through a hook.',
   },
 ];

@@ -1,7 +1,7 @@
 // Builds the release bundles, checks that they hold no development code and compiles them to
 // Hermes bytecode.
 
-const { execFileSync } = require('node:child_process');
+const { spawnSync } = require('node:child_process');
 const fs = require('node:fs');
 const path = require('node:path');
 
@@ -15,7 +15,14 @@ const HERMESC_PATHS = {
 };
 
 function runCommand(executablePath, commandArguments) {
-  execFileSync(executablePath, commandArguments, { cwd: PROJECT_ROOT, stdio: 'inherit' });
+  const { error, status } = spawnSync(executablePath, commandArguments, {
+    cwd: PROJECT_ROOT,
+    stdio: 'inherit',
+  });
+  if (status !== 0) {
+    console.error(error?.message ?? `${executablePath} exited with status ${status}.`);
+    process.exit(1);
+  }
 }
 
 function createBundle(platform, bundlePath) {
