@@ -18,6 +18,7 @@ from leadlight.audience.schemas import (
     PostsQuery,
 )
 from leadlight.caller import Caller
+from leadlight.comparison import compute_change_ratio
 from leadlight.database import db
 
 
@@ -25,23 +26,13 @@ def get_audience(workspace_id: UUID) -> AudienceResponse:
     all_days = _load_days(workspace_id, 2 * PERIOD_DAY_COUNT)
     previous_days, days = all_days[:PERIOD_DAY_COUNT], all_days[PERIOD_DAY_COUNT:]
 
-    def summarize_metric(metric_name: str) -> MetricSummary:
-        values = _list_values(days, metric_name)
-        previous_values = _list_values(previous_days, metric_name)
-        is_comparable = len(previous_values) >= PERIOD_DAY_COUNT / 2
-        return MetricSummary(
-            total=sum(values) if values and metric_name != "reach" else None,
-            daily_average=fmean(values) if values else None,
-            previous_daily_average=fmean(previous_values) if is_comparable else None,
-        )
-
     return AudienceResponse(
         days=days,
         followers=_summarize_followers([previous_days[-1], *days]),
-        reach=summarize_metric("reach"),
-        views=summarize_metric("views"),
-        engagements=summarize_metric("engagements"),
-        link_taps=summarize_metric("link_taps"),
+        reach=_summarize_metric("reach", days, previous_days),
+        views=_summarize_metric("views", days, previous_days),
+        engagements=_summarize_metric("engagements", days, previous_days),
+        link_taps=_summarize_metric("link_taps", days, previous_days),
         last_synced_at=db.session.scalar(
             select(SocialConnection.last_synced_at).filter_by(workspace_id=workspace_id)
         ),
@@ -79,6 +70,25 @@ def _load_days(workspace_id: UUID, day_count: int) -> list[AudienceDayResponse]:
     )
     rows_by_day = {row.date: row for row in rows}
     return [AudienceDayResponse.model_validate(rows_by_day.get(day, {"date": day})) for day in days]
+
+
+def _summarize_metric(
+    metric_name: str,
+    days: Sequence[AudienceDayResponse],
+    previous_days: Sequence[AudienceDayResponse],
+) -> MetricSummary:
+    """Compare daily averages rather than totals, which gaps would bias."""
+    values = _list_values(days, metric_name)
+    previous_values = _list_values(previous_days, metric_name)
+    average = fmean(values) if values else None
+    is_comparable = len(previous_values) >= len(previous_days) / 2
+    previous_average = fmean(previous_values) if is_comparable else None
+    return MetricSummary(
+        total=sum(values) if values and metric_name != "reach" else None,
+        daily_average=average,
+        previous_daily_average=previous_average,
+        change_ratio=compute_change_ratio(average, previous_average),
+    )
 
 
 def _list_values(days: Sequence[AudienceDayResponse], metric_name: str) -> list[int]:

@@ -35,6 +35,7 @@ class MetricSummary(ResponseSchema):
     previous_daily_average: float | None = Field(
         description="Of the preceding 90 days; null if fewer than half of them have a value."
     )
+    change_ratio: float | None = Field(description="Between the daily averages; 0.1 is +10%.")
 
 
 class AudienceResponse(ResponseSchema):
