@@ -5,6 +5,7 @@ The access token of account X is `token-X`. Tests steer the stand-in through `/c
 
 from flask import Blueprint
 
+from dev.stand_ins.instagram import images
 from dev.stand_ins.instagram.control import create_control_blueprint
 from dev.stand_ins.instagram.graph import create_graph_blueprint
 from dev.stand_ins.instagram.network import Network
@@ -23,4 +24,5 @@ def create_instagram_blueprint(webhook_url: str | None, app_secret: str) -> Blue
     blueprint.register_blueprint(create_control_blueprint(network))
     blueprint.register_blueprint(create_oauth_blueprint(network))
     blueprint.register_blueprint(create_graph_blueprint(network))
+    blueprint.register_blueprint(images.blueprint)
     return blueprint

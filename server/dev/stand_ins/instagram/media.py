@@ -8,6 +8,7 @@ from random import Random
 from pydantic import TypeAdapter
 
 from dev.instagram_payloads import JsonObject
+from dev.stand_ins.instagram.images import build_image_url
 from dev.stand_ins.instagram.insights import get_last_complete_day
 from dev.stand_ins.instagram.protocol import ErrorKind, GraphError, format_time
 from leadlight.integrations.instagram.insights import INSIGHTS_TIME_ZONE
@@ -30,11 +31,11 @@ SAMPLE_POSTS = TypeAdapter(list[SamplePost]).validate_json(
 )
 
 
-def list_media(root_url: str) -> list[JsonObject]:
+def list_media(stand_in_url: str) -> list[JsonObject]:
     newest_posted_at = datetime.combine(get_last_complete_day(), time(9), INSIGHTS_TIME_ZONE)
     items = []
     for index, post in enumerate(SAMPLE_POSTS):
-        image_url = f"{root_url}instagram/images/{post.subject}-{index}.jpg"
+        image_url = build_image_url(stand_in_url, post.subject, index)
         items.append(
             {
                 "id": str(FIRST_MEDIA_ID + index),
