@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useColorScheme } from 'react-native';
 
 import { createTones, darkColors, lightColors } from './tokens/colors';
 import { durations, radii, shadows, spacing } from './tokens/layout';
@@ -27,9 +27,12 @@ export const themes = {
 
 const ThemeContext = createContext(themes.light);
 
-/** Provides the theme for `scheme`. A nested provider overrides its subtree. */
+/** `scheme` is 'light', 'dark' or 'system'. A nested provider overrides its subtree. */
 export function ThemeProvider({ scheme, children }) {
-  return <ThemeContext value={themes[scheme]}>{children}</ThemeContext>;
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const theme = themes[scheme === 'system' ? systemScheme : scheme];
+
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
 
 export function useTheme() {

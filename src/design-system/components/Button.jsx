@@ -38,7 +38,12 @@ export function Button({
       aria-busy={isLoading}
       disabled={disabled || isLoading}
       disabledStyle={isLoading ? styles.loading : undefined}
-      style={[styles.button, styles[size], { backgroundColor: colors[fill] }, style]}
+      style={[
+        styles.button,
+        isSmall ? styles.small : styles.large,
+        { backgroundColor: colors[fill] },
+        style,
+      ]}
       {...pressableProps}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[content]} />}

@@ -53,7 +53,7 @@ export function EmptyState({
 const ERROR_CONTENT = {
   illustration: 'error',
   title: "Couldn't load this",
-  message: 'Something went wrong. Try again in a moment.',
+  message: 'Something went wrong. Please try again.',
 };
 
 const OFFLINE_CONTENT = {
