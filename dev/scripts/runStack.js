@@ -53,10 +53,9 @@ function prepareDatabase() {
 
 function startProcesses() {
   const { API_HOST = '127.0.0.1', API_PORT } = stack.environment;
-  const schedulePath = path.join(stack.workingDirectory, 'celerybeat-schedule');
   const serverCommands = {
     api: `.venv/bin/gunicorn -c gunicorn.conf.py -b ${API_HOST}:${API_PORT} -w 1 dev.wsgi:app`,
-    worker: `.venv/bin/celery --quiet -A dev.worker worker --concurrency 2 --beat --schedule "${schedulePath}"`,
+    worker: '.venv/bin/celery --quiet -A dev.worker worker --concurrency 2 --beat',
     'stand-ins': '.venv/bin/python -m dev stand-ins',
   };
   const viteCommand = isTestStack ? 'preview' : 'dev';

@@ -4,10 +4,8 @@ const PROJECT_ROOT = path.resolve(__dirname, '../..');
 const DEFAULT_DATABASE_URL = 'postgresql://postgres@127.0.0.1:5432/leadlight_dev';
 
 function createStackSettings({ databaseName, environment }) {
-  const workingDirectory = path.join(PROJECT_ROOT, 'build', databaseName);
   return {
     databaseName,
-    workingDirectory,
     apiUrl: `http://127.0.0.1:${environment.API_PORT}`,
     standInUrl: `http://127.0.0.1:${environment.STAND_IN_PORT}`,
     // WebAuthn accepts localhost as a relying party, but not an IP address.
@@ -15,7 +13,7 @@ function createStackSettings({ databaseName, environment }) {
     environment: {
       ...process.env,
       ...environment,
-      PREVIEW_BUILD_DIRECTORY: path.join(workingDirectory, 'preview'),
+      PREVIEW_BUILD_DIRECTORY: path.join(PROJECT_ROOT, 'build', databaseName, 'preview'),
     },
   };
 }

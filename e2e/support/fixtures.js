@@ -30,8 +30,9 @@ export const test = baseTest.extend({
 
   shop: ({ publicApi, workspace }, use) => use(createShop(publicApi, workspace)),
 
+  /** Resolves to `{ to, subject, text, html }` for each email sent to the recipient. */
   listMail: ({ standInApi }, use) =>
-    use((recipient) => standInApi.get('/mail/messages', { to: recipient })),
+    use(async (recipient) => (await standInApi.get('/mail', { to: recipient })).items),
 
   page: async ({ page }, use) => {
     const uncaughtErrors = [];
