@@ -56,6 +56,14 @@ function serializeCache(queryClient, { clientState, ...header }) {
   return JSON.stringify({ ...header, clientState: { queries, mutations: [] } });
 }
 
+function getCacheKey(userId) {
+  return getUserStorageKey(userId, 'queryCache');
+}
+
+export function clearPersistedCache(userId) {
+  return AsyncStorage.removeItem(getCacheKey(userId));
+}
+
 /** A query opts out of the device cache with `meta: {persist: false}`. */
 export function createPersistOptions(queryClient, userId) {
   return {
@@ -63,9 +71,9 @@ export function createPersistOptions(queryClient, userId) {
     maxAge: MAX_AGE_MS,
     persister: createAsyncStoragePersister({
       storage: AsyncStorage,
-      key: getUserStorageKey(userId, 'queryCache'),
+      key: getCacheKey(userId),
       throttleTime: WRITE_INTERVAL_MS,
-      serialize: cache => serializeCache(queryClient, cache),
+      serialize: (cache) => serializeCache(queryClient, cache),
     }),
     dehydrateOptions: {
       shouldDehydrateMutation: () => false,

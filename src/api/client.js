@@ -29,7 +29,7 @@ function readServerTime(response) {
 }
 
 apiClient.interceptors.request.use(
-  config => {
+  (config) => {
     const { token } = useSessionStore.getState();
     if (token && !config.headers.has('Authorization')) {
       config.headers.set(createBearerHeaders(token));
@@ -42,11 +42,11 @@ apiClient.interceptors.request.use(
 );
 
 apiClient.interceptors.response.use(
-  response => {
+  (response) => {
     readServerTime(response);
     return response.data;
   },
-  axiosError => {
+  (axiosError) => {
     readServerTime(axiosError.response);
     const error = convertAxiosError(axiosError);
     if (error.code === 'session_expired') {

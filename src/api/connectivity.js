@@ -10,7 +10,7 @@ export function subscribeToDeviceState() {
   const unsubscribeFromNetInfo = NetInfo.addEventListener(({ isConnected }) =>
     onlineManager.setOnline(isConnected !== false),
   );
-  const appStateSubscription = AppState.addEventListener('change', appState =>
+  const appStateSubscription = AppState.addEventListener('change', (appState) =>
     focusManager.setFocused(appState !== 'background'),
   );
   return () => {
@@ -20,7 +20,5 @@ export function subscribeToDeviceState() {
 }
 
 export function useIsOnline() {
-  return useSyncExternalStore(onlineManager.subscribe, () =>
-    onlineManager.isOnline(),
-  );
+  return useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
 }

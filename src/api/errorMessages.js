@@ -16,9 +16,5 @@ const COMMON_MESSAGES = {
  * codes to text and takes precedence over the common messages.
  */
 export function getErrorMessage(error, featureMessages = {}) {
-  return (
-    featureMessages[error.code] ??
-    COMMON_MESSAGES[error.code] ??
-    FALLBACK_MESSAGE
-  );
+  return featureMessages[error.code] ?? COMMON_MESSAGES[error.code] ?? FALLBACK_MESSAGE;
 }

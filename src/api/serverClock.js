@@ -17,7 +17,7 @@ export function getServerNow() {
 
 function emitTick() {
   lastTickTime = null;
-  listeners.forEach(listener => listener());
+  listeners.forEach((listener) => listener());
 }
 
 export function recordServerTime(serverTimeMs) {

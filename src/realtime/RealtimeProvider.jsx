@@ -10,7 +10,7 @@ import { connectSocket } from './socket';
 
 export function RealtimeProvider({ children }) {
   const queryClient = useQueryClient();
-  const token = useSessionStore(session => session.token);
+  const token = useSessionStore((session) => session.token);
   const [liveCache] = useState(() => createLiveCache(queryClient));
 
   useEffect(() => {

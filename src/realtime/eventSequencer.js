@@ -6,7 +6,8 @@ export const GAP_TIMEOUT_MS = 1_000;
  * emit independently, so a revision can arrive before its predecessor.
  *
  * `onBatch({baseRevision, revision, events})` receives every event after
- * `baseRevision` up to `revision`. `onGap()` reports that events were missed.
+ * `baseRevision` up to `revision`. `onGap(revision)` reports that events
+ * up to `revision` were missed.
  */
 export function createEventSequencer({ onBatch, onGap }) {
   const pendingRevisions = new Map();
@@ -24,7 +25,7 @@ export function createEventSequencer({ onBatch, onGap }) {
     cancelGapTimer();
     pendingRevisions.clear();
     deliveredRevision = latestRevision;
-    onGap();
+    onGap(latestRevision);
   }
 
   function deliverBatch() {

@@ -16,15 +16,14 @@ function findInsertionIndex(rows, row, compare) {
 
 export function keepIfSameRows(previousRows, rows) {
   const isSame =
-    previousRows.length === rows.length &&
-    previousRows.every((row, index) => row === rows[index]);
+    previousRows.length === rows.length && previousRows.every((row, index) => row === rows[index]);
   return isSame ? previousRows : rows;
 }
 
 /** Returns `rows` with each unchanged row replaced by its previous object. */
 export function reuseUnchangedRows(previousRows, rows) {
-  const previousRowsById = new Map(previousRows.map(row => [row.id, row]));
-  return rows.map(row => replaceEqualDeep(previousRowsById.get(row.id), row));
+  const previousRowsById = new Map(previousRows.map((row) => [row.id, row]));
+  return rows.map((row) => replaceEqualDeep(previousRowsById.get(row.id), row));
 }
 
 /** Applies `changes`, a Map from ID to the new row or null, to sorted `rows`. */
@@ -32,9 +31,9 @@ export function applyRowChanges(rows, changes, compare) {
   if (changes.size === 0) {
     return rows;
   }
-  const nextRows = rows.filter(row => !changes.has(row.id));
+  const nextRows = rows.filter((row) => !changes.has(row.id));
   const changedRows = reuseUnchangedRows(
-    rows.filter(row => changes.has(row.id)),
+    rows.filter((row) => changes.has(row.id)),
     [...changes.values()].filter(Boolean),
   );
   for (const row of changedRows) {

@@ -7,11 +7,7 @@
  */
 import { replaceEqualDeep } from '@tanstack/react-query';
 
-import {
-  applyRowChanges,
-  keepIfSameRows,
-  reuseUnchangedRows,
-} from './listRows';
+import { applyRowChanges, keepIfSameRows, reuseUnchangedRows } from './listRows';
 
 function getPageEnd({ items, nextCursor = null }) {
   return { nextCursor, boundaryRow: nextCursor ? items.at(-1) : null };
@@ -28,10 +24,10 @@ export function replaceWithFirstPage(list, page) {
 }
 
 export function appendPage(list, page) {
-  const pageIds = new Set(page.items.map(row => row.id));
+  const pageIds = new Set(page.items.map((row) => row.id));
   return {
     ...list,
-    value: [...list.value.filter(row => !pageIds.has(row.id)), ...page.items],
+    value: [...list.value.filter((row) => !pageIds.has(row.id)), ...page.items],
     // Batches after the page's revision must be applied to its rows as well.
     revision: list.revision && Math.min(list.revision, page.revision),
     ...getPageEnd(page),
@@ -44,7 +40,7 @@ function isInLoadedRange({ boundaryRow }, row, compare) {
 
 /** Merges the response to a request with `since`. */
 export function applyDelta(list, { items, removedIds, revision }, { compare }) {
-  const changes = new Map(removedIds.map(id => [id, null]));
+  const changes = new Map(removedIds.map((id) => [id, null]));
   for (const row of items) {
     changes.set(row.id, isInLoadedRange(list, row, compare) ? row : null);
   }
@@ -58,13 +54,13 @@ export function applyDelta(list, { items, removedIds, revision }, { compare }) {
 function addEmbeddedChanges(rows, changes, events, embedded) {
   const itemsById = new Map(
     events
-      .filter(event => event.name === embedded.event && event.item)
+      .filter((event) => event.name === embedded.event && event.item)
       .map(({ item }) => [item.id, item]),
   );
   if (itemsById.size === 0) {
     return;
   }
-  const unchangedRows = rows.filter(row => !changes.has(row.id));
+  const unchangedRows = rows.filter((row) => !changes.has(row.id));
   for (const row of [...unchangedRows, ...changes.values()]) {
     const item = row && itemsById.get(embedded.getId(row));
     if (item) {
@@ -81,7 +77,7 @@ export function applyEventsToRows(rows, events, definition) {
       changes.set(removedId ?? item.id, item ?? null);
     }
   }
-  embedded.forEach(entry => addEmbeddedChanges(rows, changes, events, entry));
+  embedded.forEach((entry) => addEmbeddedChanges(rows, changes, events, entry));
   for (const [id, row] of changes) {
     if (row && !matches(row)) {
       changes.set(id, null);
@@ -98,7 +94,7 @@ export function applyBatchToList(list, batch, definition) {
   if (batch.revision <= list.revision) {
     return list;
   }
-  const events = batch.events.filter(event => event.revision > list.revision);
+  const events = batch.events.filter((event) => event.revision > list.revision);
   const isCurrent =
     list.revision !== null &&
     list.revision >= batch.baseRevision &&
@@ -107,9 +103,7 @@ export function applyBatchToList(list, batch, definition) {
     ...list,
     value: applyEventsToRows(list.value, events, {
       ...definition,
-      matches: row =>
-        definition.matches(row) &&
-        isInLoadedRange(list, row, definition.compare),
+      matches: (row) => definition.matches(row) && isInLoadedRange(list, row, definition.compare),
     }),
     revision: isCurrent ? batch.revision : list.revision,
   };

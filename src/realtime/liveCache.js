@@ -11,7 +11,7 @@ function isInvalidation(event) {
 export function requiresRefetch({ invalidateOn, live }, event) {
   return Boolean(
     invalidateOn?.includes(event.name) ||
-      (isInvalidation(event) && live?.eventNames.includes(event.name)),
+    (isInvalidation(event) && live?.eventNames.includes(event.name)),
   );
 }
 
@@ -28,7 +28,7 @@ export function createLiveCache(queryClient) {
   function invalidateWhere(predicate) {
     queryClient
       .getQueryCache()
-      .findAll({ predicate: query => predicate(query.meta ?? {}) })
+      .findAll({ predicate: (query) => predicate(query.meta ?? {}, query.state.data) })
       .forEach(invalidator.invalidateQuery);
   }
 
@@ -46,11 +46,9 @@ export function createLiveCache(queryClient) {
       for (const query of queryClient.getQueryCache().getAll()) {
         patchQuery(query, batch);
       }
-      invalidateWhere(meta =>
-        batch.events.some(event => requiresRefetch(meta, event)),
-      );
+      invalidateWhere((meta) => batch.events.some((event) => requiresRefetch(meta, event)));
     });
-    batchListeners.forEach(listener => listener(batch));
+    batchListeners.forEach((listener) => listener(batch));
   }
 
   function subscribeToBatches(listener) {
@@ -61,7 +59,7 @@ export function createLiveCache(queryClient) {
   /** Resolves with the response and the batches that arrived before it. */
   async function recordBatchesDuring(sendRequest) {
     const batches = [];
-    const unsubscribe = subscribeToBatches(batch => batches.push(batch));
+    const unsubscribe = subscribeToBatches((batch) => batches.push(batch));
     try {
       return { response: await sendRequest(), batches };
     } finally {
@@ -71,18 +69,17 @@ export function createLiveCache(queryClient) {
 
   function invalidateSubscribers(events) {
     invalidateWhere(({ invalidateOn, live }) =>
-      events.some(
-        ({ name }) =>
-          invalidateOn?.includes(name) || live?.eventNames.includes(name),
-      ),
+      events.some(({ name }) => invalidateOn?.includes(name) || live?.eventNames.includes(name)),
     );
   }
 
-  function recoverFromGap() {
-    invalidateWhere(({ invalidateOn, live }) =>
-      Boolean(invalidateOn?.length || live?.eventNames.length),
-    );
-    gapListeners.forEach(listener => listener());
+  function recoverFromGap(revision) {
+    invalidateWhere(({ invalidateOn, live }, data) => {
+      const isSubscribed = Boolean(invalidateOn?.length || live?.eventNames.length);
+      const isCurrent = live && data?.revision >= revision;
+      return isSubscribed && !isCurrent;
+    });
+    gapListeners.forEach((listener) => listener());
   }
 
   function subscribeToGaps(listener) {

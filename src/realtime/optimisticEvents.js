@@ -21,7 +21,7 @@ export function createOptimisticEvents() {
 
   function discardWrite(write) {
     store.setState(({ writes }) => ({
-      writes: writes.filter(other => other !== write),
+      writes: writes.filter((other) => other !== write),
     }));
   }
 
@@ -29,14 +29,9 @@ export function createOptimisticEvents() {
     store.setState(({ writes, confirmedCount }) => ({
       confirmedCount: confirmedCount + 1,
       writes: writes
-        .map(other =>
-          other === write
-            ? { ...write, confirmationIndex: confirmedCount }
-            : other,
-        )
+        .map((other) => (other === write ? { ...write, confirmationIndex: confirmedCount } : other))
         .filter(
-          ({ confirmationIndex }) =>
-            confirmationIndex > confirmedCount - MAX_CONFIRMED_WRITE_COUNT,
+          ({ confirmationIndex }) => confirmationIndex > confirmedCount - MAX_CONFIRMED_WRITE_COUNT,
         ),
     }));
   }
@@ -47,6 +42,6 @@ export function createOptimisticEvents() {
 /** Returns the events of the writes that fetched data does not include yet. */
 export function selectOptimisticEvents(writes, includedWriteCount) {
   return writes
-    .filter(write => write.confirmationIndex >= includedWriteCount)
-    .flatMap(write => write.events);
+    .filter((write) => write.confirmationIndex >= includedWriteCount)
+    .flatMap((write) => write.events);
 }

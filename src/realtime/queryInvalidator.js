@@ -16,7 +16,7 @@ export function createQueryInvalidator(queryClient) {
     }
     if (query.state.fetchStatus !== 'fetching') {
       deferredQueries.delete(query);
-      queryClient.invalidateQueries({ predicate: other => other === query });
+      queryClient.invalidateQueries({ predicate: (other) => other === query });
     }
     const timer = setTimeout(() => {
       throttleTimers.delete(query);
@@ -28,7 +28,7 @@ export function createQueryInvalidator(queryClient) {
   }
 
   function dispose() {
-    throttleTimers.forEach(timer => clearTimeout(timer));
+    throttleTimers.forEach((timer) => clearTimeout(timer));
     throttleTimers.clear();
   }
 

@@ -38,7 +38,7 @@ export function connectSocket({ apiUrl, token, sequencer, onSessionExpired }) {
       sequencer.receiveEvent({ ...payload, name });
     }
   });
-  socket.on('connect_error', error => {
+  socket.on('connect_error', (error) => {
     if (error.message === 'session_expired') {
       onSessionExpired();
     } else {

@@ -38,7 +38,7 @@ function useNextPage({ queryKey, nextCursor, fetchPage, applyBatch }) {
       const { response, batches } = await recordBatchesDuring(() =>
         fetchPage({ cursor: nextCursor, limit: PAGE_SIZE }),
       );
-      queryClient.setQueryData(queryKey, list =>
+      queryClient.setQueryData(queryKey, (list) =>
         list?.nextCursor === nextCursor
           ? batches.reduce(applyBatch, appendPage(list, response))
           : list,
@@ -84,15 +84,14 @@ export function useLiveList({
   ...queryOptions
 }) {
   const queryClient = useQueryClient();
-  const eventNames = [...events, ...embedded.map(entry => entry.event)];
+  const eventNames = [...events, ...embedded.map((entry) => entry.event)];
   const { invalidateOn } = queryOptions;
   const definition = {
     events,
     matches,
     compare,
     embedded,
-    requiresRefetch: event =>
-      requiresRefetch({ invalidateOn, live: { eventNames } }, event),
+    requiresRefetch: (event) => requiresRefetch({ invalidateOn, live: { eventNames } }, event),
   };
   const getList = () => queryClient.getQueryData(queryKey);
   const applyBatch = (list, batch) => applyBatchToList(list, batch, definition);
@@ -101,25 +100,19 @@ export function useLiveList({
     ...queryOptions,
     queryKey,
     eventNames,
-    sendRequest: signal => {
+    sendRequest: (signal) => {
       const revision = events.length > 0 ? getList()?.revision : null;
       return fetchChangesOrFirstPage(fetchPage, revision ?? null, signal);
     },
     mergeResponse: ({ delta, page }) =>
-      delta
-        ? applyDelta(getList(), delta, definition)
-        : replaceWithFirstPage(getList(), page),
+      delta ? applyDelta(getList(), delta, definition) : replaceWithFirstPage(getList(), page),
     applyBatch,
-    applyEvents: (rows, optimisticEvents) =>
-      applyEventsToRows(rows, optimisticEvents, definition),
+    applyEvents: (rows, optimisticEvents) => applyEventsToRows(rows, optimisticEvents, definition),
   });
   const paging = useNextPage({ queryKey, nextCursor, fetchPage, applyBatch });
 
   function refresh() {
-    queryClient.setQueryData(
-      queryKey,
-      list => list && { ...list, revision: null },
-    );
+    queryClient.setQueryData(queryKey, (list) => list && { ...list, revision: null });
     return query.refetch();
   }
 

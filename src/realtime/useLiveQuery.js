@@ -7,8 +7,7 @@ import { shallow } from 'zustand/shallow';
 import { useLiveCache } from './liveCacheContext';
 import { selectOptimisticEvents } from './optimisticEvents';
 
-const keepIfShallowEqual = (previous, next) =>
-  shallow(previous, next) ? previous : next;
+const keepIfShallowEqual = (previous, next) => (shallow(previous, next) ? previous : next);
 
 // Omits `revision`, which advances with every batch and must not cause a render.
 const selectRenderedFields = ({ value, nextCursor, includedWriteCount }) => ({
@@ -46,9 +45,7 @@ export function useLiveQuery({
     select: selectRenderedFields,
     queryFn: async ({ signal }) => {
       const { confirmedCount } = optimisticEvents.store.getState();
-      const { response, batches } = await recordBatchesDuring(() =>
-        sendRequest(signal),
-      );
+      const { response, batches } = await recordBatchesDuring(() => sendRequest(signal));
       return {
         ...batches.reduce(applyBatch, mergeResponse(response)),
         includedWriteCount: confirmedCount,
@@ -60,8 +57,8 @@ export function useLiveQuery({
   const events = useStore(
     optimisticEvents.store,
     useShallow(({ writes }) =>
-      selectOptimisticEvents(writes, data?.includedWriteCount ?? 0).filter(
-        event => eventNames.includes(event.name),
+      selectOptimisticEvents(writes, data?.includedWriteCount ?? 0).filter((event) =>
+        eventNames.includes(event.name),
       ),
     ),
   );

@@ -45,7 +45,7 @@ export function useLiveRow({ queryKey, fetchRow, on, ...queryOptions }) {
     queryKey,
     eventNames: Object.keys(on),
     sendRequest,
-    mergeResponse: row => ({
+    mergeResponse: (row) => ({
       value: replaceEqualDeep(queryClient.getQueryData(queryKey)?.value, row),
     }),
     applyEvents,

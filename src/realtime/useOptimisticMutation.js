@@ -9,17 +9,12 @@ import { useLiveCache } from './liveCacheContext';
  * `getEvents(variables)` returns the events that the write is expected to
  * cause, each `{name, item}` or `{name, removedId}`.
  */
-export function useOptimisticMutation({
-  getEvents,
-  onSuccess,
-  onError,
-  ...mutationOptions
-}) {
+export function useOptimisticMutation({ getEvents, onSuccess, onError, ...mutationOptions }) {
   const { optimisticEvents, invalidateSubscribers } = useLiveCache();
 
   return useMutation({
     ...mutationOptions,
-    onMutate: variables => optimisticEvents.addWrite(getEvents(variables)),
+    onMutate: (variables) => optimisticEvents.addWrite(getEvents(variables)),
     onSuccess: (response, variables, write) => {
       optimisticEvents.confirmWrite(write);
       invalidateSubscribers(write.events);

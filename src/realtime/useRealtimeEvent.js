@@ -13,9 +13,7 @@ export function useRealtimeEvent(eventName, handler) {
   useEffect(
     () =>
       liveCache.subscribeToBatches(({ events }) =>
-        events
-          .filter(event => event.name === eventName)
-          .forEach(event => handleEvent(event)),
+        events.filter((event) => event.name === eventName).forEach((event) => handleEvent(event)),
       ),
     [liveCache, eventName],
   );

@@ -49,9 +49,9 @@ export function updateProfile({ user, workspace }) {
 }
 
 export function useUser() {
-  return useSessionStore(session => session.user);
+  return useSessionStore((session) => session.user);
 }
 
 export function useWorkspace() {
-  return useSessionStore(session => session.workspace);
+  return useSessionStore((session) => session.workspace);
 }

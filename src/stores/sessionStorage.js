@@ -28,22 +28,16 @@ function writeSession(tokenStorage, { token, user, workspace }) {
   return token
     ? Promise.all([
         tokenStorage.setToken(token),
-        AsyncStorage.setItem(
-          PROFILE_STORAGE_KEY,
-          JSON.stringify({ user, workspace }),
-        ),
+        AsyncStorage.setItem(PROFILE_STORAGE_KEY, JSON.stringify({ user, workspace })),
       ])
-    : Promise.all([
-        tokenStorage.clearToken(),
-        AsyncStorage.removeItem(PROFILE_STORAGE_KEY),
-      ]);
+    : Promise.all([tokenStorage.clearToken(), AsyncStorage.removeItem(PROFILE_STORAGE_KEY)]);
 }
 
 /** Writes each session change to the device. Returns an unsubscribe function. */
 export function subscribeSessionStorage(tokenStorage) {
   return useSessionStore.subscribe((session, previousSession) => {
     if (previousSession.status !== 'restoring') {
-      writeSession(tokenStorage, session).catch(error =>
+      writeSession(tokenStorage, session).catch((error) =>
         console.warn('Writing the session failed.', error),
       );
     }

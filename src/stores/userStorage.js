@@ -11,5 +11,5 @@ export function getUserStorageKey(userId, name) {
 export async function clearUserStorage(userId) {
   const prefix = getUserStorageKey(userId, '');
   const keys = await AsyncStorage.getAllKeys();
-  await AsyncStorage.removeMany(keys.filter(key => key.startsWith(prefix)));
+  await AsyncStorage.removeMany(keys.filter((key) => key.startsWith(prefix)));
 }

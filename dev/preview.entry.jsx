@@ -1,0 +1,39 @@
+import { AppRegistry, TextInput } from 'react-native';
+
+import appConfig from '../app.json';
+import { App } from '../src/app/App';
+import { FakePasskeys } from './stand-ins/FakePasskeys';
+import { FakePushService } from './stand-ins/FakePushService';
+import { FakeTokenStorage } from './stand-ins/FakeTokenStorage';
+import { storyServices } from './stand-ins/storyServices';
+
+// BottomSheetTextInput calls this, and react-native-web has only its old name.
+TextInput.State.currentlyFocusedInput = () => TextInput.State.currentlyFocusedField();
+
+const doNothing = () => {};
+
+const services = {
+  passkeys: new FakePasskeys(() => localStorage.getItem('leadlight.dev.passkey')),
+  tokenStorage: new FakeTokenStorage(),
+  haptics: {
+    playSelection: doNothing,
+    playImpact: doNothing,
+    playSuccess: doNothing,
+    playError: doNothing,
+  },
+  push: new FakePushService(),
+  splashScreen: { hide: doNothing },
+  ...storyServices,
+};
+
+// For the browser console and Playwright: `leadlightDev.push.emitCannedMessage()`.
+window.leadlightDev = services;
+
+function Preview() {
+  return <App apiUrl={import.meta.env.VITE_API_URL} services={services} />;
+}
+
+AppRegistry.registerComponent(appConfig.name, () => Preview);
+AppRegistry.runApplication(appConfig.name, {
+  rootTag: document.getElementById('root'),
+});

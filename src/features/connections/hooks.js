@@ -1,0 +1,19 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { createQueryKey } from '../../api/queryKeys';
+import { fetchConnections } from './api';
+import { openConsole } from './openConsole';
+
+export function useConnections() {
+  return useQuery({
+    queryKey: createQueryKey('connections'),
+    queryFn: ({ signal }) => fetchConnections(signal),
+    meta: { invalidateOn: ['connection.updated'] },
+  });
+}
+
+/** Returns a function that opens the web console in the browser. */
+export function useOpenConsole() {
+  const { data } = useConnections();
+  return () => openConsole(data?.consoleUrl);
+}

@@ -1,0 +1,18 @@
+import BootSplash from 'react-native-bootsplash';
+
+import { haptics } from './haptics';
+import { passkeys } from './passkeys';
+import { push } from './push';
+import { createStoryServices } from './storyServices';
+import { tokenStorage } from './tokenStorage';
+
+export function createNativeServices({ facebookAppId }) {
+  return {
+    passkeys,
+    tokenStorage,
+    haptics,
+    push,
+    splashScreen: { hide: () => BootSplash.hide({ fade: true }) },
+    ...createStoryServices({ facebookAppId }),
+  };
+}

@@ -1,0 +1,5 @@
+export * from './api';
+export * from './appEnvironment';
+export * from './builders';
+export * from './realtime';
+export * from './render';
