@@ -1,0 +1,30 @@
+"""Bearer-token authentication for API blueprints."""
+
+from apiflask import APIBlueprint, HTTPError, HTTPTokenAuth
+
+from leadlight.accounts.sessions import find_caller
+from leadlight.caller import Caller
+from leadlight.errors import render_error
+
+session_auth = HTTPTokenAuth(security_scheme_name="SessionToken")
+session_auth.verify_token(find_caller)
+session_auth.error_processor(render_error)
+
+
+def create_authenticated_blueprint(name: str) -> APIBlueprint:
+    """Return a blueprint whose every route requires a session."""
+    blueprint = APIBlueprint(name, __name__)
+
+    @blueprint.before_request
+    @blueprint.auth_required(session_auth)
+    def require_session() -> None:
+        """Flask-HTTPAuth does the check; APIFlask documents it for the whole blueprint."""
+
+    return blueprint
+
+
+def get_caller() -> Caller:
+    caller = session_auth.current_user
+    if not isinstance(caller, Caller):
+        raise HTTPError(401)
+    return caller

@@ -1,0 +1,69 @@
+"""The SQLAlchemy session, the declarative base and the column types that models share."""
+
+import base64
+import enum
+import hashlib
+from datetime import datetime
+from typing import Annotated
+from uuid import UUID, uuid4
+
+from cryptography.fernet import Fernet
+from flask_sqlalchemy import SQLAlchemy
+from sqlalchemy import BigInteger, DateTime, Dialect, Enum, ForeignKey, MetaData, Text
+from sqlalchemy.orm import DeclarativeBase, mapped_column, registry
+from sqlalchemy.types import TypeDecorator
+
+from leadlight.clock import get_current_time
+from leadlight.config import get_settings
+
+
+class Model(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_name)s",
+            "pk": "pk_%(table_name)s",
+        }
+    )
+    registry = registry(
+        metadata=metadata,
+        type_annotation_map={
+            str: Text,
+            int: BigInteger,
+            datetime: DateTime(timezone=True),
+            enum.StrEnum: Enum(
+                enum.StrEnum,
+                native_enum=False,
+                length=32,
+                values_callable=lambda members: [member.value for member in members],
+            ),
+        },
+    )
+
+
+db = SQLAlchemy(metadata=Model.metadata, session_options={"expire_on_commit": False})
+
+PrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
+WorkspaceId = Annotated[UUID, mapped_column(ForeignKey("workspaces.id", ondelete="CASCADE"))]
+ContactId = Annotated[UUID, mapped_column(ForeignKey("contacts.id", ondelete="CASCADE"))]
+CreatedAt = Annotated[datetime, mapped_column(default=get_current_time)]
+
+
+class EncryptedText(TypeDecorator[str]):
+    """Text that is encrypted at rest with the ENCRYPTION_KEY setting."""
+
+    impl = Text
+    cache_ok = True
+
+    def process_bind_param(self, value: str | None, dialect: Dialect) -> str | None:
+        return None if value is None else _create_cipher().encrypt(value.encode()).decode()
+
+    def process_result_value(self, value: str | None, dialect: Dialect) -> str | None:
+        return None if value is None else _create_cipher().decrypt(value).decode()
+
+
+def _create_cipher() -> Fernet:
+    key = hashlib.sha256(get_settings().encryption_key.encode()).digest()
+    return Fernet(base64.urlsafe_b64encode(key))

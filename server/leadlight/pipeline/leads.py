@@ -1,0 +1,109 @@
+"""Listing leads, and the moves that a user makes."""
+
+from collections.abc import Collection
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, exists, select, update
+
+from leadlight.caller import Caller
+from leadlight.change_log.entity_type import EntityType
+from leadlight.change_log.service import commit_changes, record_change
+from leadlight.clock import get_current_time
+from leadlight.contacts.columns import CONTACT_LAST_EVENT, CONTACT_SUMMARY, CONTACT_TAGS
+from leadlight.contacts.models import Contact, Tag
+from leadlight.contacts.service import CONTACT
+from leadlight.database import db
+from leadlight.errors import NotFoundError, require_found
+from leadlight.pagination import Keyset, fetch_rows, load_live_page
+from leadlight.pipeline.models import Lead, Stage
+from leadlight.pipeline.schemas import LeadFilter, LeadPage, LeadQuery, LeadResponse
+
+_SELECT_LEADS = select(
+    Lead.id,
+    Lead.contact_id,
+    Lead.stage_id,
+    Lead.source,
+    Lead.keyword,
+    Lead.created_at,
+    Lead.stage_changed_at,
+    CONTACT_SUMMARY,
+    CONTACT_TAGS,
+    CONTACT_LAST_EVENT,
+).join_from(Lead, Contact)
+_KEYSET = Keyset(Lead.stage_changed_at, Lead.id)
+
+
+def _load_leads(lead_ids: Collection[UUID]) -> list[LeadResponse]:
+    rows = fetch_rows(_SELECT_LEADS.where(Lead.id.in_(lead_ids)))
+    return [LeadResponse.model_validate(row) for row in rows]
+
+
+LEAD = EntityType("lead", "lead.moved", _load_leads)
+
+
+def build_lead_conditions(workspace_id: UUID, lead_filter: LeadFilter) -> list[ColumnElement[Any]]:
+    conditions: list[ColumnElement[Any]] = []
+    if lead_filter.source is not None:
+        conditions.append(Lead.source == lead_filter.source)
+    if lead_filter.tag is not None:
+        conditions.append(
+            exists().where(
+                Tag.workspace_id == workspace_id,
+                Tag.name == lead_filter.tag,
+                Tag.contact_id == Lead.contact_id,
+            )
+        )
+    return conditions
+
+
+def list_leads(caller: Caller, query: LeadQuery) -> LeadPage:
+    statement = _SELECT_LEADS.where(
+        Lead.workspace_id == caller.workspace_id, *build_lead_conditions(caller.workspace_id, query)
+    )
+    if query.stage_id is not None:
+        statement = statement.where(Lead.stage_id == query.stage_id)
+    page = load_live_page(LeadPage, caller, query, statement, _KEYSET, _find_changed_lead_ids)
+    if query.stage_id is not None and not page.items:
+        _lock_stage_against_deletion(caller, query.stage_id)
+    return page
+
+
+def move_leads(caller: Caller, lead_ids: Collection[UUID], stage_id: UUID) -> LeadPage:
+    """Move all of `lead_ids` to any stage, or none of them if one does not exist."""
+    _lock_stage_against_deletion(caller, stage_id)
+    moved_ids = db.session.scalars(
+        update(Lead)
+        .where(
+            Lead.id.in_(lead_ids),
+            Lead.workspace_id == caller.workspace_id,
+            Lead.stage_id != stage_id,
+        )
+        .values(stage_id=stage_id, stage_changed_at=get_current_time())
+        .returning(Lead.id)
+    ).all()
+    rows = fetch_rows(
+        _SELECT_LEADS.where(Lead.id.in_(lead_ids), Lead.workspace_id == caller.workspace_id)
+    )
+    if len(rows) != len(set(lead_ids)):
+        raise NotFoundError("Lead")
+    for lead_id in moved_ids:
+        record_change(caller.workspace_id, LEAD, lead_id)
+    commit_changes()
+    return LeadPage(items=rows, revision=caller.revision)
+
+
+def move_lead(caller: Caller, lead_id: UUID, stage_id: UUID) -> LeadResponse:
+    return move_leads(caller, [lead_id], stage_id).items[0]
+
+
+def _lock_stage_against_deletion(caller: Caller, stage_id: UUID) -> None:
+    statement = select(Stage.id).filter_by(id=stage_id, workspace_id=caller.workspace_id)
+    require_found(db.session.scalar(statement.with_for_update(read=True, key_share=True)), "Stage")
+
+
+def _find_changed_lead_ids(caller: Caller, since: int) -> set[UUID]:
+    """A lead's row also shows its contact, so a changed contact is a changed lead."""
+    contact_ids = CONTACT.find_changed_ids(caller, since)
+    lead_ids = db.session.scalars(select(Lead.id).where(Lead.contact_id.in_(contact_ids)))
+    return LEAD.find_changed_ids(caller, since).union(lead_ids)
