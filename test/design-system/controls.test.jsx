@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { BackHandler, Image } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import {
   Avatar,
@@ -78,6 +79,7 @@ test('a swipe row offers its action to screen readers', () => {
         <ListRow title="nora.bakes" onPress={jest.fn()} {...accessibilityProps} />
       )}
     </SwipeRow>,
+    { wrapper: GestureHandlerRootView },
   );
 
   fireEvent(screen.getByRole('button', { name: 'nora.bakes' }), 'accessibilityAction');

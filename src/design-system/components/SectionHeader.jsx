@@ -4,8 +4,16 @@ import { MIN_TOUCH_TARGET, spacing } from '../tokens/layout';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
 
-/** A section title with a muted `detail` or a text action on the right. */
-export function SectionHeader({ title, detail, actionLabel, onAction, isActionDisabled, style }) {
+/** A section title with a muted `detail`, a text action or `children` on the right. */
+export function SectionHeader({
+  title,
+  detail,
+  actionLabel,
+  onAction,
+  isActionDisabled,
+  style,
+  children,
+}) {
   return (
     <View style={[styles.header, style]}>
       <Text role="heading" variant="section" style={styles.title}>
@@ -23,6 +31,7 @@ export function SectionHeader({ title, detail, actionLabel, onAction, isActionDi
           </Text>
         </Pressable>
       )}
+      {children}
     </View>
   );
 }
@@ -35,6 +44,6 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_TARGET,
     marginTop: spacing.sm,
   },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1, minWidth: '30%' },
   action: { alignItems: 'flex-end', justifyContent: 'center' },
 });

@@ -6,9 +6,9 @@ import { Skeleton } from '../Skeleton';
 
 const BAR_HEIGHTS = [52, 74, 60, 92, 80, 108, 70, 96, 128, 112, 140, 120];
 
-export function ChartSkeleton() {
+export function ChartSkeleton({ style }) {
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, style]}>
       <Skeleton width={88} />
       <Skeleton width={168} height={34} radius={radii.small} />
       <Skeleton width="70%" />

@@ -4,8 +4,10 @@ import { GestureDetector, useCompetingGestures, usePanGesture } from 'react-nati
 import Svg, { G } from 'react-native-svg';
 
 import { formatWeekdayDate } from '../../../utils/dates';
+import { Text } from '../Text';
 import { createChartGeometry } from './chartGeometry';
 import { Axes, BarSeries, ComparisonSeries, LineSeries, ScrubCursor } from './ChartLayers';
+import { describeRange } from './describeRange';
 
 const CHART_HEIGHT = 168;
 const HOLD_DELAY_MS = 140;
@@ -40,13 +42,15 @@ function describePoint({ date, value }, formatValue) {
 /**
  * A daily chart of `points`, each `{ date, value, previousValue? }` with integer
  * or null values. `kind` is 'bar' or 'line'. Scrubbing calls `onSelectIndex`,
- * with null on release. A screen reader speaks `summary` and steps by day.
+ * with null on release. A screen reader speaks `summary` and the extremes, and
+ * steps by day. `emptyLabel` shows over a plot with nothing but zeros and gaps.
  */
 export function TimeSeriesChart({
   points,
   kind,
   includesZero = true,
   summary,
+  emptyLabel,
   formatTick,
   formatValue,
   selectedIndex,
@@ -70,6 +74,7 @@ export function TimeSeriesChart({
     () => onSelectIndex(null),
   );
   const selectedPoint = points[selectedIndex];
+  const isEmpty = points.every((point) => !point.value && !point.previousValue);
   const Series = kind === 'bar' ? BarSeries : LineSeries;
 
   // Stepping past either end clears the selection.
@@ -84,7 +89,7 @@ export function TimeSeriesChart({
       <View
         accessible
         role="slider"
-        aria-label={summary}
+        aria-label={`${summary} ${describeRange(points, formatValue)}`}
         aria-valuetext={selectedPoint ? describePoint(selectedPoint, formatValue) : 'Whole period'}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={handleAccessibilityAction}
@@ -103,6 +108,11 @@ export function TimeSeriesChart({
             )}
           </Svg>
         )}
+        {isEmpty && (
+          <Text variant="secondary" color="textTertiary" align="center" style={styles.emptyLabel}>
+            {emptyLabel}
+          </Text>
+        )}
       </View>
     </GestureDetector>
   );
@@ -110,4 +120,5 @@ export function TimeSeriesChart({
 
 const styles = StyleSheet.create({
   chart: { height: CHART_HEIGHT },
+  emptyLabel: { position: 'absolute', top: '32%', left: 0, right: 0 },
 });
