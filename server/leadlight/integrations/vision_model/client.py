@@ -20,7 +20,7 @@ class VisionModelClient:
     def write_frames(self, request: FrameRequest) -> list[FrameText]:
         try:
             response = httpx.post(
-                f"{self.base_url.rstrip('/')}/chat/completions",
+                f"{self.base_url}/chat/completions",
                 json=build_request_body(self.model_name, request),
                 headers={"Authorization": f"Bearer {self.api_key}"} if self.api_key else None,
                 timeout=self.timeout_seconds,
