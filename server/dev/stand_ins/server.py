@@ -6,6 +6,7 @@ from dev.settings import API_URL
 from dev.stand_ins.fixtures import create_fixtures_blueprint
 from dev.stand_ins.instagram import create_instagram_blueprint
 from dev.stand_ins.mail import create_mail_blueprint
+from dev.stand_ins.vision import create_vision_blueprint
 
 
 def create_stand_in_app(leadlight_app: Flask) -> Flask:
@@ -14,6 +15,7 @@ def create_stand_in_app(leadlight_app: Flask) -> Flask:
     instagram = create_instagram_blueprint(f"{API_URL}/webhooks/instagram", app_secret)
     app.register_blueprint(instagram, url_prefix="/instagram")
     app.register_blueprint(create_mail_blueprint(), url_prefix="/mail")
+    app.register_blueprint(create_vision_blueprint())
     app.register_blueprint(create_fixtures_blueprint(leadlight_app))
 
     @app.get("/health")
