@@ -4,9 +4,15 @@ from collections.abc import Sequence
 from typing import Annotated, Literal, Self
 from uuid import UUID
 
-from pydantic import AfterValidator, ConfigDict, Field, StringConstraints, model_validator
-
-from leadlight.schemas import RequestSchema
+from pydantic import (
+    AfterValidator,
+    BaseModel,
+    ConfigDict,
+    Field,
+    StringConstraints,
+    model_validator,
+)
+from pydantic.alias_generators import to_camel
 
 MAX_FRAME_COUNT = 20
 MAX_LAYERS_PER_FRAME = 50
@@ -27,14 +33,17 @@ Coordinate = Annotated[int, Field(ge=-MAX_COORDINATE, le=MAX_COORDINATE)]
 Length = Annotated[float, Field(gt=0, le=2 * MAX_COORDINATE)]
 
 
-class DocumentSchema(RequestSchema):
+class DocumentSchema(BaseModel):
     """Rejects an unknown field, which saving would otherwise drop from a newer app's story."""
 
-    model_config = ConfigDict(extra="forbid", serialize_by_alias=True)
+    model_config = ConfigDict(
+        alias_generator=to_camel, serialize_by_alias=True, extra="forbid", allow_inf_nan=False
+    )
 
 
 class TextPayload(DocumentSchema):
-    text: str = Field(max_length=MAX_TEXT_LENGTH)
+    # PostgreSQL cannot store the NUL character.
+    text: str = Field(max_length=MAX_TEXT_LENGTH, pattern=r"^[^\x00]*$")
     font_index: int = Field(ge=0, le=7)
     color: Color
     alignment: Literal["left", "center", "right"] = "center"
