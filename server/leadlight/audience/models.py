@@ -28,6 +28,7 @@ class AudienceDay(Model):
     link_taps: Mapped[int | None]
     # Whether the day was fetched after Instagram's reporting delay had passed.
     is_final: Mapped[bool] = mapped_column(default=False)
+    insights_requested_on: Mapped[date | None]
 
 
 class Post(Model):
@@ -46,13 +47,16 @@ class Post(Model):
     reach: Mapped[int | None]
     saves: Mapped[int | None]
     shares: Mapped[int | None]
+    insights_requested_on: Mapped[date | None]
 
 
 class AudienceSync(Model):
-    """The account that a workspace's audience data belongs to, and when its next sync is due."""
+    """The account that a workspace's audience data belongs to, and the state of its sync."""
 
     __tablename__ = "audience_syncs"
 
     workspace_id: Mapped[WorkspaceId] = mapped_column(primary_key=True)
     account_id: Mapped[str]
-    due_at: Mapped[datetime]
+    started_on: Mapped[date | None]
+    # No other sync starts before this time. Each step extends it.
+    leased_until: Mapped[datetime]

@@ -8,8 +8,12 @@ from leadlight.integrations.instagram.insights import INSIGHTS_TIME_ZONE
 PERIOD_DAY_COUNT = 90
 
 
+def get_current_day() -> date:
+    return get_current_time().astimezone(INSIGHTS_TIME_ZONE).date()
+
+
 def get_last_complete_day() -> date:
-    return get_current_time().astimezone(INSIGHTS_TIME_ZONE).date() - timedelta(days=1)
+    return get_current_day() - timedelta(days=1)
 
 
 def list_days(last_day: date, day_count: int) -> list[date]:

@@ -8,11 +8,7 @@ from dev.stand_ins.instagram.conversations import (
     build_conversation,
     list_conversations,
 )
-from dev.stand_ins.instagram.insights import (
-    build_account_insights,
-    compute_follower_count,
-    get_last_complete_day,
-)
+from dev.stand_ins.instagram.insights import build_account_insights, compute_follower_count
 from dev.stand_ins.instagram.media import build_media_insights, list_media
 from dev.stand_ins.instagram.messaging import deliver_message
 from dev.stand_ins.instagram.network import Network
@@ -23,6 +19,7 @@ from dev.stand_ins.instagram.protocol import (
     authenticate_account,
     build_page,
 )
+from leadlight.audience.period import get_last_complete_day
 
 
 def create_graph_blueprint(network: Network) -> Blueprint:

@@ -7,6 +7,7 @@ from random import Random
 
 from dev.instagram_payloads import JsonObject
 from dev.stand_ins.instagram.protocol import ErrorKind, GraphError
+from leadlight.audience.period import get_last_complete_day
 from leadlight.integrations.instagram.insights import INSIGHTS_TIME_ZONE
 
 REFERENCE_DAY = date(2027, 1, 1)
@@ -15,10 +16,6 @@ MEAN_DAILY_FOLLOWER_GAIN = 46
 MEAN_DAILY_REACH = 14_000
 # Monday to Sunday: the audience bakes at the weekend.
 WEEKDAY_FACTORS = (0.92, 0.88, 0.91, 0.97, 1.05, 1.17, 1.12)
-
-
-def get_last_complete_day() -> date:
-    return datetime.now(INSIGHTS_TIME_ZONE).date() - timedelta(days=1)
 
 
 def compute_follower_count(day: date) -> int:

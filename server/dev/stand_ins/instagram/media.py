@@ -9,8 +9,8 @@ from pydantic import TypeAdapter
 
 from dev.instagram_payloads import JsonObject
 from dev.stand_ins.instagram.images import build_image_url
-from dev.stand_ins.instagram.insights import get_last_complete_day
 from dev.stand_ins.instagram.protocol import ErrorKind, GraphError, format_time
+from leadlight.audience.period import get_last_complete_day
 from leadlight.integrations.instagram.insights import INSIGHTS_TIME_ZONE
 
 FIRST_MEDIA_ID = 18_000_000_000_000_000

@@ -9,6 +9,7 @@ import pytest
 from dev.instagram_payloads import generate_comment_id, generate_object_id
 from dev.stand_ins.instagram import insights as stand_in_insights
 from dev.stand_ins.instagram.media import SAMPLE_POSTS, compute_media_metrics
+from leadlight.audience.period import get_last_complete_day
 from leadlight.integrations.instagram import errors
 from leadlight.integrations.instagram.events import EchoMessage, InboundMessage
 from leadlight.integrations.instagram.insights import DayInsights, MediaInsights
@@ -185,7 +186,7 @@ def test_skips_unreadable_conversation(instagram, stand_in, account_id, token):
 
 
 def test_fetches_day_insights(instagram, account_id, token):
-    day = stand_in_insights.get_last_complete_day()
+    day = get_last_complete_day()
     metrics = stand_in_insights.compute_day_metrics(day)
 
     assert instagram.insights.fetch_day_insights(token, account_id, day) == DayInsights(
@@ -197,7 +198,7 @@ def test_fetches_day_insights(instagram, account_id, token):
 
 
 def test_day_without_data_has_no_values(instagram, account_id, token):
-    day = stand_in_insights.get_last_complete_day() + timedelta(days=2)
+    day = get_last_complete_day() + timedelta(days=2)
 
     insights = instagram.insights.fetch_day_insights(token, account_id, day)
 
@@ -205,7 +206,7 @@ def test_day_without_data_has_no_values(instagram, account_id, token):
 
 
 def test_follower_change_subtracts_unfollows(instagram, account_id, token):
-    day = stand_in_insights.get_last_complete_day()
+    day = get_last_complete_day()
     previous_count = stand_in_insights.compute_follower_count(day - timedelta(days=1))
 
     change = instagram.insights.fetch_follower_change(token, account_id, day)

@@ -25,7 +25,7 @@
     <h1>Instagram stand-in</h1>
     <p>Leadlight asks to read your profile, comments and insights, and to send messages.</p>
     <form method="post">
-      <label>Username <input name="username" value="crumbandcrust" required /></label>
+      <label>Username <input name="username" value="maya.bakes" required /></label>
       <label>Account ID <input name="account_id" value="{{ account_id }}" required /></label>
       <button name="decision" value="allow">Allow</button>
       <button name="decision" value="deny">Cancel</button>
