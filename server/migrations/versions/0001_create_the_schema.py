@@ -2,6 +2,7 @@
 
 import sqlalchemy as sa
 from alembic import op
+from sqlalchemy.dialects import postgresql
 
 revision = "0001"
 down_revision = None
@@ -45,6 +46,7 @@ def upgrade() -> None:
         sa.Column("engagements", sa.BigInteger(), nullable=True),
         sa.Column("link_taps", sa.BigInteger(), nullable=True),
         sa.Column("is_final", sa.Boolean(), nullable=False),
+        sa.Column("insights_requested_on", sa.Date(), nullable=True),
         sa.ForeignKeyConstraint(
             ["workspace_id"],
             ["workspaces.id"],
@@ -57,7 +59,8 @@ def upgrade() -> None:
         "audience_syncs",
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
         sa.Column("account_id", sa.Text(), nullable=False),
-        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("started_on", sa.Date(), nullable=True),
+        sa.Column("leased_until", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["workspace_id"],
             ["workspaces.id"],
@@ -115,6 +118,56 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "funnel_days",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column("product_external_id", sa.Text(), nullable=False),
+        sa.Column("page_views", sa.BigInteger(), nullable=False),
+        sa.Column("checkouts_started", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_funnel_days_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "workspace_id", "day", "product_external_id", name=op.f("pk_funnel_days")
+        ),
+    )
+    op.create_table(
+        "media",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("key", sa.Uuid(), nullable=False),
+        sa.Column("content_type", sa.Text(), nullable=False),
+        sa.Column("width", sa.BigInteger(), nullable=False),
+        sa.Column("height", sa.BigInteger(), nullable=False),
+        sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_media_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "key", name=op.f("pk_media")),
+    )
+    op.create_index(op.f("ix_media_last_used_at"), "media", ["last_used_at"], unique=False)
+    op.create_table(
+        "order_deliveries",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("order_external_id", sa.Text(), nullable=False),
+        sa.Column("email_opened", sa.Boolean(), nullable=False),
+        sa.Column("download_used", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_order_deliveries_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "workspace_id", "order_external_id", name=op.f("pk_order_deliveries")
+        ),
+    )
+    op.create_table(
         "posts",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
@@ -132,6 +185,7 @@ def upgrade() -> None:
         sa.Column("reach", sa.BigInteger(), nullable=True),
         sa.Column("saves", sa.BigInteger(), nullable=True),
         sa.Column("shares", sa.BigInteger(), nullable=True),
+        sa.Column("insights_requested_on", sa.Date(), nullable=True),
         sa.ForeignKeyConstraint(
             ["workspace_id"],
             ["workspaces.id"],
@@ -141,6 +195,25 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_posts")),
         sa.UniqueConstraint(
             "workspace_id", "media_id", name=op.f("uq_posts_workspace_id_media_id")
+        ),
+    )
+    op.create_table(
+        "products",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("external_id", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("price_minor", sa.BigInteger(), nullable=False),
+        sa.Column("snapshot_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_products_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_products")),
+        sa.UniqueConstraint(
+            "workspace_id", "external_id", name=op.f("uq_products_workspace_id_external_id")
         ),
     )
     op.create_table(
@@ -223,6 +296,36 @@ def upgrade() -> None:
         sa.UniqueConstraint(
             "workspace_id", "system_key", name=op.f("uq_stages_workspace_id_system_key")
         ),
+    )
+    op.create_table(
+        "stories",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("schema_version", sa.BigInteger(), nullable=False),
+        sa.Column("frames", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("photo_keys", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("export_keys", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("exported_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("write_id", sa.Uuid(), nullable=True),
+        sa.Column("write_sequence", sa.BigInteger(), nullable=False),
+        sa.Column("is_deleted", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_stories_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stories")),
+    )
+    op.create_index(
+        op.f("ix_stories_workspace_id_created_at_id"),
+        "stories",
+        ["workspace_id", "created_at", "id"],
+        unique=False,
     )
     op.create_table(
         "users",
@@ -374,6 +477,71 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "orders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("contact_id", sa.Uuid(), nullable=True),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("external_id", sa.Text(), nullable=False),
+        sa.Column("gross_minor", sa.BigInteger(), nullable=False),
+        sa.Column("fee_minor", sa.BigInteger(), nullable=False),
+        sa.Column("tax_minor", sa.BigInteger(), nullable=False),
+        sa.Column("refund_minor", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "net_minor",
+            sa.BigInteger(),
+            sa.Computed("gross_minor - fee_minor - tax_minor - refund_minor", persisted=True),
+            nullable=False,
+        ),
+        sa.Column("paid_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("snapshot_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("fee_snapshot_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "refund_minor BETWEEN 0 AND gross_minor", name=op.f("ck_orders_refund_within_gross")
+        ),
+        sa.ForeignKeyConstraint(
+            ["contact_id"], ["contacts.id"], name=op.f("fk_orders_contact_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["product_id"], ["products.id"], name=op.f("fk_orders_product_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_orders_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_orders")),
+        sa.UniqueConstraint(
+            "workspace_id",
+            "external_id",
+            "product_id",
+            name=op.f("uq_orders_workspace_id_external_id_product_id"),
+        ),
+    )
+    op.create_index(op.f("ix_orders_contact_id"), "orders", ["contact_id"], unique=False)
+    op.create_index(
+        op.f("ix_orders_product_id_paid_at_id"),
+        "orders",
+        ["product_id", "paid_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_orders_workspace_id_paid_at_id"),
+        "orders",
+        ["workspace_id", "paid_at", "id"],
+        unique=False,
+        postgresql_include=[
+            "net_minor",
+            "gross_minor",
+            "fee_minor",
+            "tax_minor",
+            "refund_minor",
+            "product_id",
+            "contact_id",
+        ],
+    )
+    op.create_table(
         "passkeys",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -523,6 +691,22 @@ def downgrade() -> None:
     op.drop_table("sign_in_challenges")
     op.drop_index(op.f("ix_passkeys_user_id"), table_name="passkeys")
     op.drop_table("passkeys")
+    op.drop_index(
+        op.f("ix_orders_workspace_id_paid_at_id"),
+        table_name="orders",
+        postgresql_include=[
+            "net_minor",
+            "gross_minor",
+            "fee_minor",
+            "tax_minor",
+            "refund_minor",
+            "product_id",
+            "contact_id",
+        ],
+    )
+    op.drop_index(op.f("ix_orders_product_id_paid_at_id"), table_name="orders")
+    op.drop_index(op.f("ix_orders_contact_id"), table_name="orders")
+    op.drop_table("orders")
     op.drop_index(op.f("ix_notes_contact_id_created_at_id"), table_name="notes")
     op.drop_table("notes")
     op.drop_index(op.f("ix_leads_workspace_id_stage_changed_at_id"), table_name="leads")
@@ -534,10 +718,17 @@ def downgrade() -> None:
     op.drop_table("workspace_revisions")
     op.drop_index(op.f("ix_users_workspace_id"), table_name="users")
     op.drop_table("users")
+    op.drop_index(op.f("ix_stories_workspace_id_created_at_id"), table_name="stories")
+    op.drop_table("stories")
     op.drop_table("stages")
     op.drop_table("social_connections")
     op.drop_table("shop_connections")
+    op.drop_table("products")
     op.drop_table("posts")
+    op.drop_table("order_deliveries")
+    op.drop_index(op.f("ix_media_last_used_at"), table_name="media")
+    op.drop_table("media")
+    op.drop_table("funnel_days")
     op.drop_index(op.f("ix_contacts_workspace_id_last_event_at_id"), table_name="contacts")
     op.drop_index(op.f("ix_contacts_workspace_id_handle"), table_name="contacts")
     op.drop_index(
