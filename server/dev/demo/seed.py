@@ -2,6 +2,7 @@
 
 from sqlalchemy import select
 
+from dev.demo.audience import seed_audience
 from dev.settings import ACCOUNTS
 from dev.workspaces import create_user, create_workspace
 from leadlight.accounts.models import Role, User, Workspace
@@ -9,6 +10,7 @@ from leadlight.database import db
 
 
 def add_demo_data(workspace: Workspace, owner: User, member: User) -> None:
+    seed_audience(workspace.id)
     db.session.flush()
 
 
