@@ -1,11 +1,6 @@
 import uuid from 'react-native-uuid';
 
-import {
-  CANVAS_ASPECT_RATIO,
-  DEFAULT_BACKGROUND,
-  MAX_LAYER_SCALE,
-  SCHEMA_VERSION,
-} from './format';
+import { CANVAS_ASPECT_RATIO, DEFAULT_BACKGROUND, MAX_LAYER_SCALE, SCHEMA_VERSION } from './format';
 
 export const DEFAULT_TEXT_STYLE = {
   fontIndex: 0,
@@ -28,10 +23,7 @@ export function createStory({ title = 'Untitled story' } = {}) {
 }
 
 /** @returns {import('./format').Frame} */
-export function createFrame({
-  background = DEFAULT_BACKGROUND,
-  layers = [],
-} = {}) {
+export function createFrame({ background = DEFAULT_BACKGROUND, layers = [] } = {}) {
   return {
     id: uuid.v4(),
     position: 0,

@@ -61,6 +61,10 @@ export const CANVAS_WIDTH = 1080;
 export const CANVAS_HEIGHT = 1920;
 export const CANVAS_ASPECT_RATIO = CANVAS_WIDTH / CANVAS_HEIGHT;
 
+/** The network draws its own controls above and below these canvas coordinates. */
+export const SAFE_AREA_TOP = 250;
+export const SAFE_AREA_BOTTOM = 1580;
+
 export const MAX_TITLE_LENGTH = 80;
 export const MAX_FRAME_COUNT = 20;
 export const MAX_LAYERS_PER_FRAME = 50;
@@ -69,6 +73,8 @@ export const MAX_POINTS_PER_STROKE = 2000;
 /** Keeps a serialised story below Android's 2 MB limit for one storage row. */
 export const MAX_STROKE_POINTS_PER_STORY = 60000;
 
+/** How far `x` and `y` may lie outside the range 0–1. */
+export const MAX_LAYER_OVERHANG = 2;
 export const MIN_LAYER_SCALE = 0.15;
 export const MAX_LAYER_SCALE = 8;
 export const MIN_FONT_SIZE = 36;

@@ -1,0 +1,152 @@
+import { useState } from 'react';
+import { Pressable, ScrollView, StyleSheet, Text, TextInput, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing } from '../../../design-system';
+import { CANVAS_WIDTH, MAX_FONT_SIZE, MAX_TEXT_LENGTH, MIN_FONT_SIZE } from '../document/format';
+import { INK_COLORS } from '../renderer/palette';
+import { FLEX_ALIGNMENTS, getTextStyles, MAX_TEXT_WIDTH } from '../renderer/textStyle';
+import { FontChips } from './controls/FontChips';
+import { SizeSlider } from './controls/SizeSlider';
+import { SwatchRow } from './controls/SwatchRow';
+import { DoneButton, ToolButtons } from './controls/TopBar';
+import { editorColors } from './editorColors';
+
+const PLACEHOLDER = 'Type here';
+
+const ALIGNMENTS = {
+  center: { label: 'centre', icon: 'format-align-center', next: 'left' },
+  left: { label: 'left', icon: 'format-align-left', next: 'right' },
+  right: { label: 'right', icon: 'format-align-right', next: 'center' },
+};
+
+const HIGHLIGHTS = {
+  none: { label: 'none', icon: 'alpha-a-box-outline', next: 'solid' },
+  solid: { label: 'solid', icon: 'alpha-a-box', next: 'translucent' },
+  translucent: { label: 'soft', icon: 'alpha-a-circle', next: 'none' },
+};
+
+/** An input that looks and wraps like the layer. An invisible copy sizes it and the highlight. */
+function StyledTextInput({ payload, unitSize, onChangeText }) {
+  const textStyles = getTextStyles(payload, unitSize);
+  // A trailing line break adds a line to the input, but to a Text only if a character follows.
+  const sizingText = payload.text ? payload.text.replace(/\n$/, '\n ') : PLACEHOLDER;
+
+  return (
+    <View
+      style={{ width: MAX_TEXT_WIDTH * unitSize, alignItems: FLEX_ALIGNMENTS[payload.alignment] }}
+    >
+      <View aria-hidden style={[styles.highlight, payload.text !== '' && textStyles.box]}>
+        <Text allowFontScaling={false} style={[textStyles.text, styles.sizingText]}>
+          {sizingText}
+        </Text>
+      </View>
+      <TextInput
+        autoFocus
+        multiline
+        aria-label="Story text"
+        value={payload.text}
+        maxLength={MAX_TEXT_LENGTH}
+        placeholder={PLACEHOLDER}
+        placeholderTextColor={editorColors.placeholder}
+        allowFontScaling={false}
+        scrollEnabled={false}
+        keyboardAppearance="dark"
+        cursorColor={textStyles.text.color}
+        style={[StyleSheet.absoluteFill, textStyles.text, styles.input]}
+        onChangeText={onChangeText}
+      />
+    </View>
+  );
+}
+
+/** Edits a text `layer` over the dimmed canvas, calling `onChange(layer)` on each change. */
+export function TextTool({ layer, canvasWidth, onChange, onDone }) {
+  const insets = useSafeAreaInsets();
+  const [payload, setPayload] = useState(layer.payload);
+  const alignment = ALIGNMENTS[payload.alignment];
+  const highlight = HIGHLIGHTS[payload.highlight];
+
+  function changePayload(change) {
+    const newPayload = { ...payload, ...change };
+    setPayload(newPayload);
+    onChange({ ...layer, payload: newPayload });
+  }
+
+  const tools = [
+    {
+      icon: alignment.icon,
+      label: `Alignment: ${alignment.label}`,
+      onPress: () => changePayload({ alignment: alignment.next }),
+    },
+    {
+      icon: highlight.icon,
+      label: `Highlight: ${highlight.label}`,
+      onPress: () => changePayload({ highlight: highlight.next }),
+    },
+  ];
+
+  return (
+    <View aria-modal style={[StyleSheet.absoluteFill, styles.scrim]}>
+      <KeyboardAvoidingView
+        automaticOffset
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.fill}
+      >
+        <View style={[styles.header, { marginTop: insets.top }]}>
+          <ToolButtons tools={tools} />
+          <DoneButton onPress={onDone} />
+        </View>
+        <View style={styles.inputArea}>
+          <ScrollView
+            keyboardShouldPersistTaps="always"
+            contentContainerStyle={styles.inputContent}
+          >
+            <Pressable accessible={false} style={StyleSheet.absoluteFill} onPress={onDone} />
+            <StyledTextInput
+              payload={payload}
+              unitSize={canvasWidth / CANVAS_WIDTH}
+              onChangeText={(text) => changePayload({ text })}
+            />
+          </ScrollView>
+          <View style={styles.slider}>
+            <SizeSlider
+              label="Text size"
+              value={payload.fontSize}
+              minimum={MIN_FONT_SIZE}
+              maximum={MAX_FONT_SIZE}
+              onChange={(fontSize) => changePayload({ fontSize })}
+            />
+          </View>
+        </View>
+        <View style={[styles.footer, { marginBottom: insets.bottom }]}>
+          <FontChips
+            fontIndex={payload.fontIndex}
+            onChange={(fontIndex) => changePayload({ fontIndex })}
+          />
+          <SwatchRow
+            label="Text colour"
+            swatches={INK_COLORS}
+            value={payload.color}
+            onChange={(color) => changePayload({ color })}
+          />
+        </View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { backgroundColor: editorColors.textToolScrim },
+  fill: { flex: 1 },
+  header: { flexDirection: 'row', paddingTop: spacing.sm, paddingHorizontal: spacing.xxl },
+  inputArea: { flex: 1, justifyContent: 'center' },
+  inputContent: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  highlight: { maxWidth: '100%' },
+  sizingText: { opacity: 0 },
+  input: { textAlignVertical: 'top', overflow: 'hidden', outlineStyle: 'solid', outlineWidth: 0 },
+  slider: { position: 'absolute', left: 0 },
+  footer: { gap: spacing.xs, paddingVertical: spacing.sm },
+});

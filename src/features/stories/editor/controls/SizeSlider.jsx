@@ -1,0 +1,85 @@
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import Svg, { Path } from 'react-native-svg';
+
+import { MIN_TOUCH_TARGET, radii, useTheme } from '../../../../design-system';
+import { editorColors } from '../editorColors';
+import { clampValue } from '../gestures/transformMath';
+
+const TRACK_HEIGHT = 160;
+const TRACK_WIDTH = 14;
+const TRACK_PATH = `M0 4Q0 0 4 0H10Q14 0 14 4L8 ${TRACK_HEIGHT}H6Z`;
+const THUMB_SIZE = 24;
+const ACCESSIBILITY_STEP_COUNT = 10;
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+/** A vertical slider for an integer `value`, with `maximum` at the top. */
+export function SizeSlider({ label, value, minimum, maximum, onChange }) {
+  const { shadows } = useTheme();
+  const range = maximum - minimum;
+
+  function changeValue(unclampedValue) {
+    const newValue = Math.round(clampValue(unclampedValue, minimum, maximum));
+    if (newValue !== value) {
+      onChange(newValue);
+    }
+  }
+
+  const followFinger = ({ y }) =>
+    changeValue(maximum - ((y - THUMB_SIZE / 2) / TRACK_HEIGHT) * range);
+  const gesture = usePanGesture({
+    disableReanimated: true,
+    minDistance: 0,
+    onBegin: followFinger,
+    onUpdate: followFinger,
+  });
+
+  function handleAccessibilityAction({ nativeEvent: { actionName } }) {
+    const direction = actionName === 'increment' ? 1 : -1;
+    changeValue(value + (direction * range) / ACCESSIBILITY_STEP_COUNT);
+  }
+
+  const thumbTop = ((maximum - value) / range) * TRACK_HEIGHT;
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        accessible
+        role="slider"
+        aria-label={label}
+        aria-valuemin={minimum}
+        aria-valuemax={maximum}
+        aria-valuenow={value}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={handleAccessibilityAction}
+        collapsable={false}
+        style={styles.slider}
+      >
+        <Svg width={TRACK_WIDTH} height={TRACK_HEIGHT}>
+          <Path
+            d={TRACK_PATH}
+            fill={editorColors.sliderTrack}
+            stroke={editorColors.outlineShadow}
+          />
+        </Svg>
+        <View style={[styles.thumb, { top: thumbTop, boxShadow: shadows.raised }]} />
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  slider: {
+    width: MIN_TOUCH_TARGET,
+    height: TRACK_HEIGHT + THUMB_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  thumb: {
+    position: 'absolute',
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    borderRadius: radii.full,
+    backgroundColor: editorColors.foreground,
+  },
+});
