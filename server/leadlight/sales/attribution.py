@@ -1,0 +1,79 @@
+"""Leads, buyers and net income by lead source and by keyword."""
+
+from collections import Counter, defaultdict
+from collections.abc import Sequence
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import RowMapping, and_, func, select
+
+from leadlight.contacts.models import Contact
+from leadlight.pagination import fetch_rows
+from leadlight.pipeline.models import Lead
+from leadlight.sales.models import Order
+from leadlight.sales.period import Period
+from leadlight.sales.schemas import Attribution, KeywordAttribution, SourceAttribution
+
+
+def get_attribution(
+    workspace_id: UUID, period: Period
+) -> tuple[list[SourceAttribution], list[KeywordAttribution]]:
+    """Income counts for a lead's source even if the lead was created before `period`."""
+    rows = [*_count_new_leads(workspace_id, period), *_sum_buyers(workspace_id, period)]
+    return (
+        [SourceAttribution.model_validate(group) for group in _group_rows(rows, "source")],
+        [KeywordAttribution.model_validate(group) for group in _group_rows(rows, "keyword")],
+    )
+
+
+def _count_new_leads(workspace_id: UUID, period: Period) -> Sequence[RowMapping]:
+    has_email = and_(
+        Contact.id == Lead.contact_id,
+        Contact.workspace_id == workspace_id,
+        Contact.email.is_not(None),
+    )
+    return fetch_rows(
+        select(
+            Lead.source,
+            Lead.keyword,
+            func.count().label("lead_count"),
+            func.count(Contact.id).label("email_count"),
+        )
+        .outerjoin_from(Lead, Contact, has_email)
+        .where(Lead.workspace_id == workspace_id, period.contains(Lead.created_at))
+        .group_by(Lead.source, Lead.keyword)
+    )
+
+
+def _sum_buyers(workspace_id: UUID, period: Period) -> Sequence[RowMapping]:
+    buyers = (
+        select(Order.contact_id, func.sum(Order.net_minor).label("net_minor"))
+        .where(Order.workspace_id == workspace_id, period.contains(Order.paid_at))
+        .group_by(Order.contact_id)
+        .subquery()
+    )
+    is_lead = and_(Lead.contact_id == buyers.c.contact_id, Lead.workspace_id == workspace_id)
+    return fetch_rows(
+        select(
+            Lead.source,
+            Lead.keyword,
+            func.count(buyers.c.contact_id).label("buyer_count"),
+            func.sum(buyers.c.net_minor).label("net_minor"),
+        )
+        .outerjoin_from(buyers, Lead, is_lead)
+        .group_by(Lead.source, Lead.keyword)
+    )
+
+
+def _group_rows(rows: Sequence[RowMapping], column_name: str) -> list[dict[str, Any]]:
+    """Sum `rows` by `column_name`: the highest net first, and the NULL group last."""
+    totals: defaultdict[str | None, Counter[str]] = defaultdict(Counter)
+    for row in rows:
+        totals[row[column_name]].update(
+            {field: int(row.get(field, 0)) for field in Attribution.model_fields}
+        )
+    keys = sorted(
+        totals,
+        key=lambda key: (key is None, -totals[key]["net_minor"], -totals[key]["lead_count"], key),
+    )
+    return [{column_name: key, **totals[key]} for key in keys]
