@@ -6,6 +6,7 @@ const { once } = require('node:events');
 const fs = require('node:fs');
 const net = require('node:net');
 const path = require('node:path');
+const { PassThrough } = require('node:stream');
 const { concurrently } = require('concurrently');
 const waitOn = require('wait-on');
 
@@ -51,10 +52,18 @@ function prepareDatabase() {
   }
 }
 
+/** Forwards the processes' output until Ctrl-C, which only produces shutdown messages. */
+function createOutputStream() {
+  const outputStream = new PassThrough();
+  outputStream.pipe(process.stdout);
+  process.once('SIGINT', () => outputStream.unpipe().resume());
+  return outputStream;
+}
+
 function startProcesses() {
   const { API_HOST = '127.0.0.1', API_PORT } = stack.environment;
   const serverCommands = {
-    api: `.venv/bin/gunicorn -c gunicorn.conf.py -b ${API_HOST}:${API_PORT} -w 1 dev.wsgi:app`,
+    api: `.venv/bin/gunicorn -c gunicorn.conf.py -b ${API_HOST}:${API_PORT} -w 1 --log-level warning dev.wsgi:app`,
     worker: '.venv/bin/celery --quiet -A dev.worker worker --concurrency 2 --beat',
     'stand-ins': '.venv/bin/python -m dev stand-ins',
   };
@@ -78,8 +87,7 @@ function startProcesses() {
       command: `exec ${entry.command}`,
       env: stack.environment,
     })),
-    // On SIGTERM, gunicorn would wait for every open WebSocket to close.
-    { killOthersOn: ['failure', 'success'], killSignal: 'SIGINT', prefixColors: ['auto'] },
+    { killOthersOn: ['failure', 'success'], outputStream: createOutputStream() },
   );
 }
 
@@ -113,7 +121,7 @@ async function runStack() {
   const { commands, result } = startProcesses();
   waitUntilReady().then(printSummary, (error) => {
     console.error(error.message);
-    commands.forEach((command) => command.kill('SIGINT'));
+    commands.forEach((command) => command.kill());
   });
   await result.then(
     () => process.exit(0),

@@ -32,7 +32,7 @@ export const test = baseTest.extend({
 
   /** Resolves to `{ to, subject, text, html }` for each email sent to the recipient. */
   listMail: ({ standInApi }, use) =>
-    use(async (recipient) => (await standInApi.get('/mail', { to: recipient })).items),
+    use(async (recipient) => (await standInApi.get('/mail/messages', { to: recipient })).items),
 
   page: async ({ page }, use) => {
     const uncaughtErrors = [];
