@@ -54,7 +54,7 @@ def compute_media_metrics(media_id: str) -> dict[str, int]:
     if not 0 <= index < len(SAMPLE_POSTS):
         raise GraphError(ErrorKind.INVALID_PARAMETER)
     post, random = SAMPLE_POSTS[index], Random(index)
-    save_rate = random.uniform(0.006, 0.03) if post.is_reel else random.uniform(0.03, 0.16)
+    save_rate = random.uniform(0.006, 0.03) if post.is_reel else random.uniform(0.06, 0.22)
     return {
         "views": post.view_count + random.randrange(100),
         "reach": round(post.view_count * random.uniform(0.52, 0.8)),
