@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -36,7 +37,8 @@ export function useStoryList() {
       hasPulled: revision !== null,
     })),
   );
-  return { localIds, ...status, refresh: () => library.refresh() };
+  const { mutateAsync, isPending } = useMutation({ mutationFn: () => library.refresh() });
+  return { localIds, ...status, refresh: () => mutateAsync(), isRefreshing: isPending };
 }
 
 /** `story` is null once it has been deleted, here or on another device. */

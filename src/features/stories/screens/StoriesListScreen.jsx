@@ -32,7 +32,13 @@ export function StoriesListScreen() {
   function renderContent() {
     const isUnknown = !list.isLoaded || (!list.hasPulled && list.localIds.length === 0);
     if (list.hasLoadFailed || (isUnknown && isOnline && list.hasPullFailed)) {
-      return <ErrorState title="Couldn't load your stories" onRetry={list.refresh} />;
+      return (
+        <ErrorState
+          title="Couldn't load your stories"
+          isRetrying={list.isRefreshing}
+          onRetry={list.refresh}
+        />
+      );
     }
     if (!list.isLoaded || (isUnknown && isOnline)) {
       return <StoryGridSkeleton />;

@@ -49,7 +49,7 @@ export class SyncQueue {
   /** Pulls, unless `event` is the echo of this device's own write. */
   handleRemoteEvent(event) {
     this.#remoteEvents.push(event);
-    this.#enqueuePass();
+    return this.#enqueuePass();
   }
 
   /** Aborts the running pass and resolves when it has ended. */
