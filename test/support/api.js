@@ -10,7 +10,12 @@ export function createErrorResponse(status, code, fields) {
 
 export const createNetworkError = () => HttpResponse.error();
 
-export const createPendingResponse = () => new Promise(() => {});
+const pendingResolvers = [];
+
+// An unanswered request would keep Jest running until the client's timeout.
+afterAll(() => pendingResolvers.forEach((resolve) => resolve(createNetworkError())));
+
+export const createPendingResponse = () => new Promise((resolve) => pendingResolvers.push(resolve));
 
 async function readRequest({ request, params }) {
   const isJson = request.headers.get('Content-Type')?.includes('json');

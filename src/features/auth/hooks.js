@@ -66,7 +66,7 @@ export async function signOut() {
 
 /** Keeps the user and workspace of the stored session current. */
 export function useProfileSync() {
-  const { data: profile } = useQuery({
+  const { data: profile, dataUpdatedAt } = useQuery({
     queryKey: createQueryKey('profile'),
     queryFn: ({ signal }) => fetchProfile(signal),
     meta: { invalidateOn: ['workspace.updated', 'connection.updated'], persist: false },
@@ -76,5 +76,5 @@ export function useProfileSync() {
     if (profile) {
       updateProfile(profile);
     }
-  }, [profile]);
+  }, [profile, dataUpdatedAt]);
 }

@@ -4,9 +4,9 @@ import { PasskeyError } from '../../../src/native/PasskeyError';
 import {
   buildUser,
   buildWorkspace,
+  createDeferred,
   createErrorResponse,
   createNetworkError,
-  createPendingResponse,
   mockRoute,
   setIsOnline,
 } from '../../support';
@@ -107,7 +107,7 @@ test('shows "Passkey not accepted" and stores no token', async () => {
 
 test('shows the passkey step while the prompt is open', async () => {
   const { services } = await renderSignIn();
-  services.passkeys.getAssertion.mockImplementation(createPendingResponse);
+  services.passkeys.getAssertion.mockReturnValue(createDeferred().promise);
 
   submitCredentials();
 
