@@ -70,6 +70,32 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("workspace_id", name=op.f("pk_audience_syncs")),
     )
     op.create_table(
+        "automations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("keyword", sa.Text(), nullable=False),
+        sa.Column("folded_keyword", sa.Text(), nullable=False),
+        sa.Column("opening_message", sa.Text(), nullable=False),
+        sa.Column("reminder_message", sa.Text(), nullable=False),
+        sa.Column("follow_up_message", sa.Text(), nullable=False),
+        sa.Column("freebie_title", sa.Text(), nullable=False),
+        sa.Column("freebie_url", sa.Text(), nullable=False),
+        sa.Column("is_active", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_automations_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_automations")),
+        sa.UniqueConstraint(
+            "workspace_id",
+            "folded_keyword",
+            name=op.f("uq_automations_workspace_id_folded_keyword"),
+        ),
+    )
+    op.create_table(
         "contacts",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
@@ -116,6 +142,69 @@ def upgrade() -> None:
         "contacts",
         ["workspace_id", "last_event_at", "id"],
         unique=False,
+    )
+    op.create_table(
+        "deliveries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "source",
+            sa.Enum("instagram", "shop", name="deliverysource", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("workspace_id", sa.Uuid(), nullable=True),
+        sa.Column("external_id", sa.Text(), nullable=True),
+        sa.Column("payload", sa.LargeBinary(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "processed",
+                "failed",
+                name="deliverystatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("attempt_count", sa.BigInteger(), nullable=False),
+        sa.Column("error", sa.Text(), nullable=True),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_deliveries_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_deliveries")),
+        sa.UniqueConstraint(
+            "workspace_id", "external_id", name=op.f("uq_deliveries_workspace_id_external_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_deliveries_source_due_at"),
+        "deliveries",
+        ["source", "due_at"],
+        unique=False,
+        postgresql_where=sa.text("due_at IS NOT NULL"),
+    )
+    op.create_table(
+        "early_message_changes",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("external_id", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("is_unsent", sa.Boolean(), nullable=False),
+        sa.Column("edit_count", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_early_message_changes_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "workspace_id", "external_id", name=op.f("pk_early_message_changes")
+        ),
     )
     op.create_table(
         "funnel_days",
@@ -215,6 +304,27 @@ def upgrade() -> None:
         sa.UniqueConstraint(
             "workspace_id", "external_id", name=op.f("uq_products_workspace_id_external_id")
         ),
+    )
+    op.create_table(
+        "saved_replies",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_saved_replies_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_saved_replies")),
+    )
+    op.create_index(
+        op.f("ix_saved_replies_workspace_id_created_at_id"),
+        "saved_replies",
+        ["workspace_id", "created_at", "id"],
+        unique=False,
     )
     op.create_table(
         "shop_connections",
@@ -364,11 +474,69 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("workspace_id", name=op.f("pk_workspace_revisions")),
     )
     op.create_table(
+        "automation_runs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("contact_id", sa.Uuid(), nullable=False),
+        sa.Column("automation_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "awaiting_email",
+                "mail_queued",
+                "mail_claimed",
+                "mail_sent",
+                "mail_failed",
+                name="runstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_reminded", sa.Boolean(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("mail_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("mail_attempt_count", sa.BigInteger(), nullable=False),
+        sa.Column("opened_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["automation_id"],
+            ["automations.id"],
+            name=op.f("fk_automation_runs_automation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["contact_id"],
+            ["contacts.id"],
+            name=op.f("fk_automation_runs_contact_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_automation_runs_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_automation_runs")),
+        sa.UniqueConstraint(
+            "contact_id", "automation_id", name=op.f("uq_automation_runs_contact_id_automation_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_automation_runs_automation_id"), "automation_runs", ["automation_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_automation_runs_mail_due_at"),
+        "automation_runs",
+        ["mail_due_at"],
+        unique=False,
+        postgresql_where=sa.text("mail_due_at IS NOT NULL"),
+    )
+    op.create_table(
         "conversations",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
         sa.Column("contact_id", sa.Uuid(), nullable=False),
-        sa.Column("last_inbound_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("archived", sa.Boolean(), nullable=False),
         sa.Column(
             "automation_state",
@@ -377,7 +545,29 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
-        sa.Column("unreplied", sa.Boolean(), nullable=False),
+        sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_inbound_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_reply_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reply_requested_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("dismissed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "unreplied",
+            sa.Boolean(),
+            sa.Computed(
+                "(last_inbound_at > coalesce(last_reply_at, '-infinity')) IS TRUE", persisted=True
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "needs_reply",
+            sa.Boolean(),
+            sa.Computed(
+                "(reply_requested_at > greatest(last_reply_at, dismissed_at, '-infinity')) IS TRUE",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.Column("profile_due_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["contact_id"],
             ["contacts.id"],
@@ -392,6 +582,32 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_conversations")),
         sa.UniqueConstraint("contact_id", name=op.f("uq_conversations_contact_id")),
+    )
+    op.create_index(
+        "ix_conversations_awaiting_reply",
+        "conversations",
+        ["workspace_id", "last_inbound_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("needs_reply AND NOT archived"),
+    )
+    op.create_index(
+        "ix_conversations_by_automation_state",
+        "conversations",
+        ["workspace_id", "automation_state", "archived", "last_message_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_conversations_by_tab",
+        "conversations",
+        ["workspace_id", "archived", "last_message_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_conversations_profile_due_at"),
+        "conversations",
+        ["profile_due_at"],
+        unique=False,
+        postgresql_where=sa.text("profile_due_at IS NOT NULL"),
     )
     op.create_table(
         "leads",
@@ -662,6 +878,129 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
     op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("external_id", sa.Text(), nullable=True),
+        sa.Column(
+            "direction",
+            sa.Enum("in", "out", name="direction", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column(
+            "attachments",
+            postgresql.JSONB(astext_type=sa.Text()),
+            server_default="[]",
+            nullable=False,
+        ),
+        sa.Column(
+            "story_kind",
+            sa.Enum("reply", "mention", name="storycontextkind", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("story_url", sa.Text(), nullable=True),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_unsent", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("edit_count", sa.BigInteger(), server_default="0", nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column("automation_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "automation_step",
+            sa.Enum(
+                "opening",
+                "reminder",
+                "follow_up",
+                name="automationstep",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("comment_id", sa.Text(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "sending", "sent", "failed", name="messagestatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "failure_code",
+            sa.Enum(
+                "window_closed",
+                "not_confirmed",
+                "not_connected",
+                "token_expired",
+                "access_denied",
+                "rate_limited",
+                "unreachable",
+                "rejected",
+                "cancelled",
+                name="failurecode",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("attempt_count", sa.BigInteger(), server_default="0", nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("claimed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_messages_author_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["automation_id"],
+            ["automations.id"],
+            name=op.f("fk_messages_automation_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_messages_conversation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_messages_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint(
+            "workspace_id", "external_id", name=op.f("uq_messages_workspace_id_external_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_messages_automation_id_status"),
+        "messages",
+        ["automation_id", "status"],
+        unique=False,
+        postgresql_where=sa.text("automation_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_messages_conversation_id_sent_at_id"),
+        "messages",
+        ["conversation_id", "sent_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_messages_private_replies",
+        "messages",
+        ["workspace_id", "claimed_at"],
+        unique=False,
+        postgresql_where=sa.text("comment_id IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_messages_sending",
+        "messages",
+        ["workspace_id", "sent_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'sending'"),
+    )
+    op.create_table(
         "session_sockets",
         sa.Column("socket_id", sa.Text(), nullable=False),
         sa.Column("session_id", sa.Uuid(), nullable=False),
@@ -681,6 +1020,21 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_index(op.f("ix_session_sockets_session_id"), table_name="session_sockets")
     op.drop_table("session_sockets")
+    op.drop_index(
+        "ix_messages_sending", table_name="messages", postgresql_where=sa.text("status = 'sending'")
+    )
+    op.drop_index(
+        "ix_messages_private_replies",
+        table_name="messages",
+        postgresql_where=sa.text("comment_id IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_messages_conversation_id_sent_at_id"), table_name="messages")
+    op.drop_index(
+        op.f("ix_messages_automation_id_status"),
+        table_name="messages",
+        postgresql_where=sa.text("automation_id IS NOT NULL"),
+    )
+    op.drop_table("messages")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_table("user_sessions")
     op.drop_index(op.f("ix_timeline_events_contact_id_at_id"), table_name="timeline_events")
@@ -714,7 +1068,26 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_leads_stage_id_stage_changed_at_id"), table_name="leads")
     op.drop_index(op.f("ix_leads_stage_id_source"), table_name="leads")
     op.drop_table("leads")
+    op.drop_index(
+        op.f("ix_conversations_profile_due_at"),
+        table_name="conversations",
+        postgresql_where=sa.text("profile_due_at IS NOT NULL"),
+    )
+    op.drop_index("ix_conversations_by_tab", table_name="conversations")
+    op.drop_index("ix_conversations_by_automation_state", table_name="conversations")
+    op.drop_index(
+        "ix_conversations_awaiting_reply",
+        table_name="conversations",
+        postgresql_where=sa.text("needs_reply AND NOT archived"),
+    )
     op.drop_table("conversations")
+    op.drop_index(
+        op.f("ix_automation_runs_mail_due_at"),
+        table_name="automation_runs",
+        postgresql_where=sa.text("mail_due_at IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_automation_runs_automation_id"), table_name="automation_runs")
+    op.drop_table("automation_runs")
     op.drop_table("workspace_revisions")
     op.drop_index(op.f("ix_users_workspace_id"), table_name="users")
     op.drop_table("users")
@@ -723,12 +1096,21 @@ def downgrade() -> None:
     op.drop_table("stages")
     op.drop_table("social_connections")
     op.drop_table("shop_connections")
+    op.drop_index(op.f("ix_saved_replies_workspace_id_created_at_id"), table_name="saved_replies")
+    op.drop_table("saved_replies")
     op.drop_table("products")
     op.drop_table("posts")
     op.drop_table("order_deliveries")
     op.drop_index(op.f("ix_media_last_used_at"), table_name="media")
     op.drop_table("media")
     op.drop_table("funnel_days")
+    op.drop_table("early_message_changes")
+    op.drop_index(
+        op.f("ix_deliveries_source_due_at"),
+        table_name="deliveries",
+        postgresql_where=sa.text("due_at IS NOT NULL"),
+    )
+    op.drop_table("deliveries")
     op.drop_index(op.f("ix_contacts_workspace_id_last_event_at_id"), table_name="contacts")
     op.drop_index(op.f("ix_contacts_workspace_id_handle"), table_name="contacts")
     op.drop_index(
@@ -738,6 +1120,7 @@ def downgrade() -> None:
         postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.drop_table("contacts")
+    op.drop_table("automations")
     op.drop_table("audience_syncs")
     op.drop_table("audience_days")
     op.drop_table("workspaces")
