@@ -7,6 +7,7 @@ from typing import Any
 
 from celery import Celery, Task
 from flask import Flask
+from kombu import Queue
 from kombu.exceptions import OperationalError
 
 from leadlight.config import Settings
@@ -14,6 +15,11 @@ from leadlight.config import Settings
 logger = logging.getLogger(__name__)
 
 REDIS_TIMEOUT_SECONDS = 2
+MAX_BACKOFF = timedelta(hours=1)
+
+# A worker takes from both queues in turn, so a backlog in one does not block the other.
+DEFAULT_QUEUE = "default"
+INGESTION_QUEUE = "ingestion"
 
 
 class AppContextTask(Task):  # type: ignore[type-arg]
@@ -39,6 +45,9 @@ def configure_celery(app: Flask, settings: Settings) -> None:
             "max_retries": 0,
             "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
         },
+        task_default_queue=DEFAULT_QUEUE,
+        task_queues=[Queue(name, routing_key=name) for name in (DEFAULT_QUEUE, INGESTION_QUEUE)],
+        task_routes={"leadlight.ingestion.*": {"queue": INGESTION_QUEUE}},
         task_ignore_result=True,
         task_publish_retry=False,
         worker_enable_remote_control=False,
@@ -63,3 +72,8 @@ def enqueue_task(task: "Task[..., Any]", *args: str, delay_seconds: float = 0) -
         task.apply_async(args, countdown=delay_seconds)
     except OperationalError:
         logger.warning("Could not enqueue task %s: the broker is unreachable", task.name)
+
+
+def compute_backoff(attempt_count: int) -> timedelta:
+    """Return the delay after `attempt_count` failed attempts: 2 s, 4 s, 8 s, up to MAX_BACKOFF."""
+    return timedelta(seconds=min(2**attempt_count, MAX_BACKOFF.total_seconds()))

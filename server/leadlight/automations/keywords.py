@@ -1,0 +1,31 @@
+"""Whole-word keyword matching in any script."""
+
+import regex
+
+from leadlight.text import fold_text
+
+# These scripts put no spaces around words, and Korean attaches particles to them. Each of their
+# characters is a token, so a keyword matches anywhere in a sentence.
+_UNSPACED = (
+    r"[\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{Hangul}\p{Thai}\p{Lao}\p{Khmer}\p{Myanmar}]"  # noqa: E501
+)
+_TOKEN = regex.compile(
+    rf"""
+    \p{{Regional_Indicator}}{{2}}
+    | \p{{Extended_Pictographic}}
+    | [\p{{L}}&&{_UNSPACED}]\p{{M}}*
+    | (?:[[\p{{L}}\p{{N}}]--[\p{{L}}&&{_UNSPACED}]]\p{{M}}*)+
+    """,
+    regex.VERBOSE | regex.VERSION1,
+)
+# Compatibility normalisation would turn these symbols into letters and attach them to a word.
+_LETTERLIKE_SYMBOLS = regex.compile("[™℠ℹⓂ]")
+
+
+def fold_keyword(text: str) -> str:
+    """Return the words and emoji of `text`, folded and separated by single spaces."""
+    return " ".join(_TOKEN.findall(fold_text(_LETTERLIKE_SYMBOLS.sub(" ", text))))
+
+
+def contains_keyword(folded_text: str, folded_keyword: str) -> bool:
+    return f" {folded_keyword} " in f" {folded_text} "
