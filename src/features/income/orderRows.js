@@ -1,0 +1,9 @@
+/** Adds the first and last position of each day to `orders`, which are sorted by time. */
+export function markDayBoundaries(orders) {
+  return orders.map((order, index) => ({
+    id: order.id,
+    order,
+    isFirstOfDay: order.paidOn !== orders[index - 1]?.paidOn,
+    isLastOfDay: order.paidOn !== orders[index + 1]?.paidOn,
+  }));
+}

@@ -1,0 +1,128 @@
+import { useCallback, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { PagedList } from '../../../components/PagedList';
+import {
+  BackHeader,
+  Chip,
+  ChipRow,
+  EmptyState,
+  Screen,
+  SkeletonGroup,
+  SkeletonRows,
+  spacing,
+} from '../../../design-system';
+import { ROUTES } from '../../../navigation/routes';
+import { useWorkspace } from '../../../stores/session';
+import { formatDayLabel } from '../../../utils/dates';
+import { formatRoundedMoney } from '../../../utils/money';
+import { formatCount } from '../../../utils/numbers';
+import { OrderRow } from '../components/OrderRow';
+import { ProductChip, SelectChip } from '../components/SelectChip';
+import { useIncome, useOrders } from '../hooks';
+import { markDayBoundaries } from '../orderRows';
+import { PERIODS } from '../periods';
+
+const PERIOD_OPTIONS = Object.entries(PERIODS).map(([value, { label }]) => ({ value, label }));
+const NO_REFINEMENT = { productId: null, isNotDownloaded: false };
+
+/** Income has no totals by download status, so that filter has no summary. */
+function describeTotals(income, { period, productId, isNotDownloaded }, workspace) {
+  const totals = productId ? income?.products.find((product) => product.id === productId) : income;
+  return totals && !isNotDownloaded
+    ? `${formatCount(totals.orderCount, 'order')} · ${formatRoundedMoney(totals.netMinor, workspace)} net`
+    : PERIODS[period].label;
+}
+
+function NoOrdersState({ isRefined, onClearFilters }) {
+  return (
+    <EmptyState
+      illustration="orders"
+      title="No orders in this period"
+      message={
+        isRefined
+          ? 'None of them match these filters.'
+          : 'New orders from your shop appear here as they are paid.'
+      }
+      actionLabel={isRefined && 'Clear filters'}
+      onAction={onClearFilters}
+    />
+  );
+}
+
+export function OrdersScreen({ navigation, route }) {
+  const { period, productId = null } = route.params;
+  const workspace = useWorkspace();
+  const [filter, setFilter] = useState({ ...NO_REFINEMENT, period, productId });
+  const orders = useOrders(filter);
+  const { data: income, refetch: refetchIncome } = useIncome(filter.period);
+  const rows = useMemo(() => markDayBoundaries(orders.data ?? []), [orders.data]);
+  // The last day of a period is today in the workspace's time zone.
+  const today = income?.days[income.days.length - 1].date;
+
+  const updateFilter = (changes) => setFilter({ ...filter, ...changes });
+  const openContact = useCallback(
+    (contactId) => navigation.navigate(ROUTES.CONTACT, { contactId }),
+    [navigation],
+  );
+  const renderRow = useCallback(
+    ({ item: { order, isFirstOfDay, isLastOfDay } }) => (
+      <OrderRow
+        order={order}
+        dayLabel={isFirstOfDay ? formatDayLabel(order.paidOn, today) : null}
+        isLastOfDay={isLastOfDay}
+        onOpenContact={openContact}
+      />
+    ),
+    [today, openContact],
+  );
+
+  return (
+    <Screen>
+      <BackHeader
+        title="Orders"
+        subtitle={describeTotals(income, filter, workspace)}
+        onBack={() => navigation.goBack()}
+      />
+      <ChipRow>
+        <SelectChip
+          title="Period"
+          options={PERIOD_OPTIONS}
+          value={filter.period}
+          onSelect={(value) => updateFilter({ period: value })}
+        />
+        <ProductChip
+          products={income?.products ?? []}
+          productId={filter.productId}
+          onSelect={(value) => updateFilter({ productId: value })}
+        />
+        <Chip
+          label="Not downloaded"
+          isSelected={filter.isNotDownloaded}
+          onPress={() => updateFilter({ isNotDownloaded: !filter.isNotDownloaded })}
+        />
+      </ChipRow>
+      <PagedList
+        key={Object.values(filter).join()}
+        list={orders}
+        data={rows}
+        renderItem={renderRow}
+        onRefresh={refetchIncome}
+        errorTitle="Couldn't load your orders"
+        skeleton={
+          <SkeletonGroup label="Loading orders" style={styles.skeleton}>
+            <SkeletonRows rowCount={8} />
+          </SkeletonGroup>
+        }
+        empty={
+          <NoOrdersState
+            isRefined={Boolean(filter.productId) || filter.isNotDownloaded}
+            onClearFilters={() => updateFilter(NO_REFINEMENT)}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ skeleton: { marginTop: spacing.lg } });
