@@ -6,6 +6,7 @@ import shutil
 
 import click
 import flask_migrate
+import httpx
 import psycopg
 import redis
 from sqlalchemy import select
@@ -14,7 +15,9 @@ from werkzeug.serving import make_server
 from dev.app import create_dev_app
 from dev.database import create_database, drop_database
 from dev.demo.seed import seed_demo_accounts
-from dev.settings import ACCOUNTS, DATABASE_URL, REDIS_URL, STAND_IN_PORT
+from dev.large.seed import LARGE_LEAD_COUNT, seed_generated_workspace
+from dev.settings import ACCOUNTS, API_URL, DATABASE_URL, REDIS_URL, STAND_IN_PORT
+from dev.simulate import simulate_events
 from dev.stand_ins.server import create_stand_in_app
 from dev.workspaces import create_credentials
 from leadlight.accounts.models import User
@@ -62,6 +65,26 @@ def drop_stored_data() -> None:
 def print_credentials(workspace: str) -> None:
     """Print a session token and the webhook secrets as JSON."""
     click.echo(json.dumps(_open_workspace(workspace), indent=2))
+
+
+@cli.command("simulate")
+def post_simulated_events() -> None:
+    """Post a signed comment, DM, sign-up and order to the running server."""
+    try:
+        for description in simulate_events(_open_workspace("demo")):
+            click.echo(description)
+    except httpx.ConnectError as error:
+        raise click.ClickException(f"No server answers at {API_URL}. Run npm run dev.") from error
+
+
+@cli.command("seed-large")
+@click.pass_context
+def seed_large_workspace(context: click.Context) -> None:
+    """Add a workspace with 100,000 leads."""
+    context.invoke(prepare_database)
+    login = ACCOUNTS["users"]["largeOwner"]
+    seed_generated_workspace(**login, lead_count=LARGE_LEAD_COUNT)
+    click.echo(f"Sign in as {login['email']} with the password {ACCOUNTS['password']}")
 
 
 @cli.command("stand-ins")

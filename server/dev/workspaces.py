@@ -20,6 +20,7 @@ from leadlight.accounts.models import (
 )
 from leadlight.accounts.passwords import hash_password
 from leadlight.accounts.sessions import create_session
+from leadlight.automations.models import Automation
 from leadlight.clock import get_current_time
 from leadlight.config import get_settings
 from leadlight.database import db
@@ -65,6 +66,7 @@ def create_workspace(
     db.session.flush()
     create_system_stages(workspace.id)
     _add_hot_stage(workspace)
+    _add_guide_automation(workspace)
     if is_connected:
         _connect_accounts(workspace)
     db.session.flush()
@@ -91,6 +93,19 @@ def _add_hot_stage(workspace: Workspace) -> None:
     ).one()
     db.session.add(Stage(workspace_id=workspace.id, name="Hot", position=bought.position))
     bought.position += 1
+
+
+def _add_guide_automation(workspace: Workspace) -> None:
+    db.session.add(
+        Automation(
+            workspace_id=workspace.id,
+            keyword="GUIDE",
+            opening_message="Hi! Where should I send the starter guide? Reply with your email.",
+            follow_up_message="Done, it’s in your inbox. Happy baking!",
+            freebie_title="Starter guide",
+            freebie_url="https://example.com/starter-guide.pdf",
+        )
+    )
 
 
 def _connect_accounts(workspace: Workspace) -> None:
