@@ -27,7 +27,7 @@ class RequestSchema(BaseModel):
 
     model_config = ConfigDict(alias_generator=to_camel, validate_by_name=True, allow_inf_nan=False)
 
-    @field_validator("*", mode="before")
+    @field_validator("*")
     @classmethod
     def reject_nul_character(cls, value: Any) -> Any:
         if isinstance(value, str) and "\x00" in value:

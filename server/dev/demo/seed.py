@@ -15,7 +15,6 @@ from leadlight.database import db
 from leadlight.inbox.models import SavedReply
 from leadlight.pipeline.models import Stage
 
-
 SAVED_REPLIES = {
     "Course link": "Hi {first_name}! Everything is here: https://example.com/sourdough-course",
     "Missing download": "Sorry, {first_name}! Search your inbox for “Maya Bakes”, spam too.",
