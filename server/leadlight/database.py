@@ -9,7 +9,7 @@ from uuid import UUID, uuid4
 
 from cryptography.fernet import Fernet
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import BigInteger, DateTime, Dialect, Enum, ForeignKey, MetaData, Text
+from sqlalchemy import BigInteger, DateTime, Dialect, Enum, ForeignKey, MetaData, Text, text
 from sqlalchemy.orm import DeclarativeBase, mapped_column, registry
 from sqlalchemy.types import TypeDecorator
 
@@ -49,6 +49,13 @@ PrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
 WorkspaceId = Annotated[UUID, mapped_column(ForeignKey("workspaces.id", ondelete="CASCADE"))]
 ContactId = Annotated[UUID, mapped_column(ForeignKey("contacts.id", ondelete="CASCADE"))]
 CreatedAt = Annotated[datetime, mapped_column(default=get_current_time)]
+
+_TAKE_ADVISORY_LOCK = text("SELECT pg_advisory_xact_lock(hashtextextended(:name, 0))")
+
+
+def take_advisory_lock(name: str) -> None:
+    """Lock `name` until the transaction ends, for an invariant that has no row to lock."""
+    db.session.execute(_TAKE_ADVISORY_LOCK, {"name": name})
 
 
 class EncryptedText(TypeDecorator[str]):

@@ -1,6 +1,7 @@
 """Storing, claiming and retrying webhook deliveries, whatever their source.
 
-A delivery is applied at least once, so applying it must be idempotent.
+A delivery is applied at least once. Applying it must be idempotent, or call `mark_processed`
+in the same transaction.
 """
 
 import logging
@@ -68,10 +69,16 @@ def process_due_deliveries(
         else:
             processed_ids.append(delivery.id)
     if processed_ids:
-        _update_deliveries(
-            processed_ids, status=DeliveryStatus.PROCESSED, payload=None, due_at=None, error=None
-        )
+        mark_processed(*processed_ids)
+        db.session.commit()
     return len(deliveries) == BATCH_SIZE
+
+
+def mark_processed(*delivery_ids: UUID) -> bool:
+    """Lock and finish the deliveries without committing. Return False if none was pending."""
+    return _update_pending(
+        delivery_ids, status=DeliveryStatus.PROCESSED, payload=None, due_at=None, error=None
+    )
 
 
 def delete_expired_deliveries() -> None:
@@ -115,15 +122,17 @@ def _record_failure(delivery: Delivery, error: Exception) -> None:
     can_retry = isinstance(error, OperationalError) or delivery.attempt_count < MAX_ATTEMPTS
     if can_retry and not is_malformed:
         due_at = get_current_time() + compute_backoff(delivery.attempt_count)
-        _update_deliveries([delivery.id], due_at=due_at, error=reason)
+        _update_pending([delivery.id], due_at=due_at, error=reason)
     else:
-        _update_deliveries([delivery.id], status=DeliveryStatus.FAILED, due_at=None, error=reason)
+        _update_pending([delivery.id], status=DeliveryStatus.FAILED, due_at=None, error=reason)
+    db.session.commit()
 
 
-def _update_deliveries(delivery_ids: Sequence[UUID], **values: object) -> None:
-    db.session.execute(
+def _update_pending(delivery_ids: Sequence[UUID], **values: object) -> bool:
+    updated_ids = db.session.scalars(
         update(Delivery)
         .where(Delivery.id.in_(delivery_ids), Delivery.status == DeliveryStatus.PENDING)
         .values(**values)
+        .returning(Delivery.id)
     )
-    db.session.commit()
+    return updated_ids.first() is not None
