@@ -1,0 +1,1 @@
+"""The signed webhook format of shop and website events."""
