@@ -10,6 +10,16 @@ import { storyServices } from './stand-ins/storyServices';
 // BottomSheetTextInput calls this, and react-native-web has only its old name.
 TextInput.State.currentlyFocusedInput = () => TextInput.State.currentlyFocusedField();
 
+// To reveal a focused input, a browser scrolls the clipped container of a sheet that is still
+// sliding in, which would leave the sheet displaced.
+function resetSheetContainerScroll({ target }) {
+  if (target.querySelector('[role=dialog]') && getComputedStyle(target).overflow === 'hidden') {
+    target.scrollTop = 0;
+  }
+}
+
+document.body.addEventListener('scroll', resetSheetContainerScroll, { capture: true });
+
 const doNothing = () => {};
 
 const services = {

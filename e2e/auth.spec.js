@@ -1,4 +1,3 @@
-import accounts from '../dev/accounts.json';
 import { expect, test } from './support/fixtures';
 import { setPasskeyFault, submitCredentials } from './support/signIn';
 
@@ -36,11 +35,8 @@ test.describe('sign-in', () => {
     await expect(getTabBar(page)).toBeVisible();
   });
 
-  test('sends a user without a workspace to the web', async ({ page }) => {
-    await submitCredentials(page, {
-      email: accounts.users.withoutWorkspace.email,
-      password: accounts.password,
-    });
+  test('sends a user without a workspace to the web', async ({ page, standInApi }) => {
+    await submitCredentials(page, await standInApi.post('/users'));
 
     await expect(page.getByText('Create your workspace on the web first.')).toBeVisible();
   });

@@ -1,8 +1,7 @@
-import accounts from '../../dev/accounts.json';
 import { expect, test } from '../support/screenshotFixtures';
 import { setPasskeyFault, submitCredentials } from '../support/signIn';
 
-test('password step', async ({ page, context, workspace, capture }) => {
+test('password step', async ({ page, context, workspace, standInApi, capture }) => {
   await page.goto('/');
   await expect(page.getByLabel('Email')).toBeVisible();
   await capture('empty');
@@ -14,10 +13,7 @@ test('password step', async ({ page, context, workspace, capture }) => {
   await expect(page.getByText('Wrong email or password')).toBeVisible();
   await capture('wrong-password');
 
-  await submitCredentials(page, {
-    ...accounts.users.withoutWorkspace,
-    password: accounts.password,
-  });
+  await submitCredentials(page, await standInApi.post('/users'));
   await expect(page.getByText('Create your workspace on the web first.')).toBeVisible();
   await capture('no-workspace');
 

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { clearPersistedCache } from '../api/cachePersistence';
 import { setApiUrl } from '../api/client';
@@ -44,10 +45,10 @@ function SignedInApp() {
   useEffect(() => hideToast, []);
 
   return (
-    <>
+    <View style={styles.signedInApp}>
       <OfflineBanner />
       <RootStack />
-    </>
+    </View>
   );
 }
 
@@ -74,3 +75,6 @@ export function App({ apiUrl, services }) {
 
   return <AppProviders services={services}>{isRestored && <SessionSwitch />}</AppProviders>;
 }
+
+// `zIndex` starts a stacking context, which keeps the banner below the sheets.
+const styles = StyleSheet.create({ signedInApp: { flex: 1, zIndex: 0 } });

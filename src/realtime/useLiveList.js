@@ -68,7 +68,7 @@ function useNextPage({ queryKey, nextCursor, fetchPage, applyBatch }) {
  * @param {(params: object, signal?: AbortSignal) => Promise<object>} options.fetchPage
  *   Requests the list with `params` (`cursor`, `limit`, `since`) added.
  * @param {string[]} [options.events] The events whose `item` is a row. A list
- *   without any is only paged: it needs no `compare` and never sends `since`.
+ *   without any never sends `since`, and needs `compare` only for `embedded`.
  * @param {(row: object) => boolean} [options.matches] The server's filter.
  * @param {(first: object, second: object) => number} [options.compare] The server's order.
  * @param {Array<{event: string, getId: Function, merge: Function}>} [options.embedded]
