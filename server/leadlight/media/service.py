@@ -6,6 +6,7 @@ from typing import IO
 from uuid import UUID, uuid4
 
 from flask import Response, send_file
+from gevent.util import wrap_errors
 from sqlalchemy import Select, delete, tuple_, update
 from sqlalchemy.dialects.postgresql import insert
 
@@ -34,10 +35,10 @@ def store_media(workspace_id: UUID, file: IO[bytes], key: UUID | None) -> MediaR
     content = file.read(MAX_FILE_BYTES + 1)
     if len(content) > MAX_FILE_BYTES:
         raise ApiError(413, "payload_too_large", f"file exceeds {MAX_FILE_BYTES} bytes")
-    try:
-        image = run_in_thread_pool(sanitize_image, content)
-    except InvalidImageError as error:
-        raise InvalidFieldError("file", str(error), code="invalid_image") from error
+    # The error is returned, because gevent prints a traceback for one that its pool raises.
+    image = run_in_thread_pool(wrap_errors((InvalidImageError,), sanitize_image), content)
+    if isinstance(image, InvalidImageError):
+        raise InvalidFieldError("file", str(image), code="invalid_image")
 
     inserted_key = db.session.scalar(
         insert(Media)

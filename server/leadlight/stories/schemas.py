@@ -28,10 +28,6 @@ class StoryWrite(RequestSchema):
     write_sequence: Counter = Field(default=0, description="Orders the edits of one `writeId`.")
 
 
-class StoryRename(RequestSchema):
-    title: StoryTitle
-
-
 class StoryDeleteQuery(RequestSchema):
     version: Counter | None = Field(
         default=None, description="If given, a story that has changed since is not deleted."

@@ -120,6 +120,14 @@ test('removes a story that another device deleted', async () => {
   expect(await screen.findByText(EMPTY_TITLE)).toBeOnTheScreen();
 });
 
+test('labels a conflict copy, whose suffix a long title hides', async () => {
+  await addLocalStory({ title: 'Launch (conflict copy)' });
+
+  await renderScreen(StoriesListScreen, { isOnline: false });
+
+  expect(await screen.findByText('Conflict copy')).toBeOnTheScreen();
+});
+
 test('renames a story', async () => {
   await submitTitle('  Teaser ');
 

@@ -2,12 +2,20 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import { useNow } from '../../../api/serverClock';
-import { createThemedStyles, Icon, IconButton, Pressable, Text } from '../../../design-system';
+import {
+  Badge,
+  createThemedStyles,
+  Icon,
+  IconButton,
+  Pressable,
+  Text,
+} from '../../../design-system';
 import { formatTimeAgo } from '../../../utils/dates';
 import { formatCount } from '../../../utils/numbers';
 import { useLocalStory } from '../hooks';
 import { FrameView } from '../renderer/FrameView';
 import { SYNC_STATUS_DISPLAY } from '../syncStatus';
+import { CONFLICT_SUFFIX } from '../titles';
 
 export const StoryCard = memo(function StoryCard({ localId, width, onOpen, onShowActions }) {
   const styles = useStyles();
@@ -39,9 +47,12 @@ export const StoryCard = memo(function StoryCard({ localId, width, onOpen, onSho
           </View>
         </View>
         <View style={styles.details}>
-          <Text variant="name" numberOfLines={2} ellipsizeMode="tail">
+          <Text variant="name" numberOfLines={2}>
             {story.title}
           </Text>
+          {story.title.endsWith(CONFLICT_SUFFIX) && (
+            <Badge label="Conflict copy" tone="warning" icon="source-branch" style={styles.badge} />
+          )}
           <Text variant="secondary" color="textSecondary">
             {editTime}
           </Text>
@@ -88,6 +99,7 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   },
   optionsButton: { position: 'absolute', top: spacing.xs, right: spacing.xs },
   details: { gap: spacing.xxs, paddingTop: spacing.sm, paddingHorizontal: spacing.xxs },
+  badge: { alignSelf: 'flex-start' },
   status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   statusLabel: { flexShrink: 1 },
 }));

@@ -9,6 +9,7 @@ import {
   LargeTitleHeader,
   Notice,
   Screen,
+  ScreenScrollView,
 } from '../../../design-system';
 import { ROUTES } from '../../../navigation/routes';
 import { StoryActionSheets } from '../components/StoryActionSheets';
@@ -33,11 +34,13 @@ export function StoriesListScreen() {
     const isUnknown = !list.isLoaded || (!list.hasPulled && list.localIds.length === 0);
     if (list.hasLoadFailed || (isUnknown && isOnline && list.hasPullFailed)) {
       return (
-        <ErrorState
-          title="Couldn't load your stories"
-          isRetrying={list.isRefreshing}
-          onRetry={list.refresh}
-        />
+        <ScreenScrollView>
+          <ErrorState
+            title="Couldn't load your stories"
+            isRetrying={list.isRefreshing}
+            onRetry={list.refresh}
+          />
+        </ScreenScrollView>
       );
     }
     if (!list.isLoaded || (isUnknown && isOnline)) {
@@ -79,18 +82,20 @@ export function StoriesListScreen() {
 
 function NoStories({ isOffline, onCreate }) {
   return (
-    <EmptyState
-      illustration="stories"
-      title="No stories yet — create one"
-      message={
-        isOffline
-          ? "You can design offline. Stories from your other devices appear when you're back online."
-          : 'Design frames with text, photos and stickers, or let AI write them in your voice.'
-      }
-      actionLabel="Create a story"
-      actionIcon="plus"
-      onAction={onCreate}
-    />
+    <ScreenScrollView>
+      <EmptyState
+        illustration="stories"
+        title="No stories yet — create one"
+        message={
+          isOffline
+            ? 'You can design offline. Stories from other devices appear once you reconnect.'
+            : 'Design frames with text, photos and stickers, or let AI write them in your voice.'
+        }
+        actionLabel="Create a story"
+        actionIcon="plus"
+        onAction={onCreate}
+      />
+    </ScreenScrollView>
   );
 }
 

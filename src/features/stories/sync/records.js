@@ -3,7 +3,7 @@ import uuid from 'react-native-uuid';
 
 import { getServerNow } from '../../../api/serverClock';
 import { listMediaKeys } from '../document/queries';
-import { appendTitleSuffix } from '../titles';
+import { appendTitleSuffix, CONFLICT_SUFFIX } from '../titles';
 
 /**
  * A story with its sync state, as stored on the device.
@@ -28,7 +28,6 @@ import { appendTitleSuffix } from '../titles';
  */
 
 const RECORD_VERSION = 1;
-const CONFLICT_SUFFIX = ' (conflict copy)';
 
 function advanceWrite(pendingWrite) {
   return pendingWrite
