@@ -5,16 +5,18 @@ import regex
 from leadlight.text import fold_text
 
 # These scripts put no spaces around words, and Korean attaches particles to them. Each of their
-# characters is a token, so a keyword matches anywhere in a sentence.
-_UNSPACED = (
-    r"[\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{Hangul}\p{Thai}\p{Lao}\p{Khmer}\p{Myanmar}]"  # noqa: E501
+# letters is a token, so a keyword matches anywhere in a sentence.
+_UNSPACED_LETTER = (
+    r"[\p{L}&&[\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}"
+    r"\p{Hangul}\p{Thai}\p{Lao}\p{Khmer}\p{Myanmar}]]"
 )
+WORD_CHARACTER = rf"[[\p{{L}}\p{{N}}]--{_UNSPACED_LETTER}]"
 _TOKEN = regex.compile(
     rf"""
     \p{{Regional_Indicator}}{{2}}
     | \p{{Extended_Pictographic}}
-    | [\p{{L}}&&{_UNSPACED}]\p{{M}}*
-    | (?:[[\p{{L}}\p{{N}}]--[\p{{L}}&&{_UNSPACED}]]\p{{M}}*)+
+    | {_UNSPACED_LETTER}\p{{M}}*
+    | (?:{WORD_CHARACTER}\p{{M}}*)+
     """,
     regex.VERBOSE | regex.VERSION1,
 )

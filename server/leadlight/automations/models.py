@@ -64,3 +64,7 @@ class AutomationRun(Model):
     mail_attempt_count: Mapped[int] = mapped_column(default=0)
     opened_at: Mapped[datetime | None]
     created_at: Mapped[CreatedAt]
+
+    @property
+    def is_in_progress(self) -> bool:
+        return self.status not in {RunStatus.MAIL_SENT, RunStatus.MAIL_FAILED}

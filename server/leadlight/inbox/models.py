@@ -5,8 +5,9 @@ from uuid import UUID
 
 from sqlalchemy import Computed, ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.dialects.postgresql import JSONB
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from leadlight.contacts.models import Contact
 from leadlight.database import ContactId, CreatedAt, Model, PrimaryKey, WorkspaceId
 from leadlight.integrations.instagram.events import StoryContextKind
 
@@ -93,6 +94,8 @@ class Conversation(Model):
         )
     )
     profile_due_at: Mapped[datetime | None]
+
+    contact: Mapped[Contact] = relationship(viewonly=True)
 
 
 class Message(Model):

@@ -75,10 +75,13 @@ class MessagePage(Page[MessageResponse]):
     pass
 
 
-class MessageCreate(RequestSchema):
+class MessageRetry(RequestSchema):
+    stop_automation: bool = False
+
+
+class MessageCreate(MessageRetry):
     id: UUID
     text: MessageText
-    stop_automation: bool = False
 
 
 class ConversationResponse(ResponseSchema):
