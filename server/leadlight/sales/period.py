@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import UTC, date, datetime, time, timedelta
+from functools import lru_cache
 from typing import NamedTuple
 from zoneinfo import ZoneInfo
 
@@ -63,5 +64,6 @@ def _list_day_intervals(last_day: date, day_count: int, zone: ZoneInfo) -> list[
     ]
 
 
+@lru_cache(maxsize=4096)
 def _get_day_start(day: date, zone: ZoneInfo) -> datetime:
     return datetime.combine(day, time.min, zone).astimezone(UTC)
