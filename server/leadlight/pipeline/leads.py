@@ -1,10 +1,11 @@
 """Listing leads, and the moves that a user makes."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Mapping
+from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, select, update
+from sqlalchemy import ColumnElement, bindparam, exists, func, select, update
 
 from leadlight.caller import Caller
 from leadlight.change_log.entity_type import EntityType
@@ -69,7 +70,12 @@ def list_leads(caller: Caller, query: LeadQuery) -> LeadPage:
     return page
 
 
-def move_leads(caller: Caller, lead_ids: Collection[UUID], stage_id: UUID) -> LeadPage:
+def move_leads(
+    caller: Caller,
+    lead_ids: Collection[UUID],
+    stage_id: UUID,
+    restored_times: Mapping[UUID, datetime] | None = None,
+) -> LeadPage:
     """Move all of `lead_ids` to any stage, or none of them if one does not exist."""
     _lock_stage_against_deletion(caller, stage_id)
     moved_ids = db.session.scalars(
@@ -82,6 +88,8 @@ def move_leads(caller: Caller, lead_ids: Collection[UUID], stage_id: UUID) -> Le
         .values(stage_id=stage_id, stage_changed_at=get_current_time())
         .returning(Lead.id)
     ).all()
+    if restored_times:
+        _restore_stage_times(moved_ids, restored_times)
     rows = fetch_rows(
         _SELECT_LEADS.where(Lead.id.in_(lead_ids), Lead.workspace_id == caller.workspace_id)
     )
@@ -95,6 +103,15 @@ def move_leads(caller: Caller, lead_ids: Collection[UUID], stage_id: UUID) -> Le
 
 def move_lead(caller: Caller, lead_id: UUID, stage_id: UUID) -> LeadResponse:
     return move_leads(caller, [lead_id], stage_id).items[0]
+
+
+def _restore_stage_times(lead_ids: Collection[UUID], times: Mapping[UUID, datetime]) -> None:
+    """Put undone leads back in their previous positions. A time is kept within the lead's life."""
+    bounded_time = func.least(func.greatest(bindparam("time"), Lead.created_at), get_current_time())
+    parameters = [{"lead_id": key, "time": times[key]} for key in lead_ids if key in times]
+    if parameters:
+        statement = update(Lead).where(Lead.id == bindparam("lead_id"))
+        db.session.connection().execute(statement.values(stage_changed_at=bounded_time), parameters)
 
 
 def _lock_stage_against_deletion(caller: Caller, stage_id: UUID) -> None:

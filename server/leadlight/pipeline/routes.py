@@ -66,7 +66,7 @@ def list_leads(query: LeadQuery) -> LeadPage:
 @blueprint.input(BulkLeadMove, arg_name="body")
 @blueprint.output(LeadPage)
 def move_leads(body: BulkLeadMove) -> LeadPage:
-    return leads.move_leads(get_caller(), body.lead_ids, body.stage_id)
+    return leads.move_leads(get_caller(), body.lead_ids, body.stage_id, body.stage_changed_at)
 
 
 @blueprint.patch("/leads/<uuid:lead_id>")

@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import BeforeValidator, Field
+from pydantic import AwareDatetime, BeforeValidator, Field
 
 from leadlight.contacts.schemas import ContactSummary, LastEvent, TagName
 from leadlight.pagination import Page, PageQuery
@@ -75,3 +75,8 @@ class LeadMove(RequestSchema):
 
 class BulkLeadMove(LeadMove):
     lead_ids: list[UUID] = Field(min_length=1, max_length=MAX_LEADS_PER_MOVE)
+    stage_changed_at: dict[UUID, AwareDatetime] = Field(
+        default_factory=dict,
+        max_length=MAX_LEADS_PER_MOVE,
+        description="For undoing a move: the previous stageChangedAt of each lead, by lead ID",
+    )

@@ -130,3 +130,14 @@ def test_bulk_move_with_an_unknown_lead_moves_none(client, workspace, bought_sta
 
     assert response.status_code == 404
     assert str(reload(lead).stage_id) != bought_stage_id
+
+
+def test_undo_restores_the_previous_stage_changed_at(client, workspace, bought_stage_id):
+    created_at = get_current_time() - timedelta(days=3)
+    lead = LeadFactory(workspace_id=workspace.id, created_at=created_at)
+    undo = {"stageId": lead.stage_id, "stageChangedAt": {str(lead.id): created_at}}
+    client.patch(f"/leads/{lead.id}", json={"stageId": bought_stage_id})
+
+    client.patch("/leads", json={"leadIds": [lead.id], **undo})
+
+    assert reload(lead).stage_changed_at == created_at
