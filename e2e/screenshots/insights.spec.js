@@ -79,14 +79,28 @@ test('seven figures and a negative day', async ({ page, openApp, shop, capture }
   await page.getByRole('button', { name: 'Orders', exact: true }).click();
   await expect(page.getByText('Refunded')).toBeVisible();
   await capture('orders-refunded');
+
+  await page.route('**/orders?*', (route) =>
+    route.fulfill({ json: { items: [], nextCursor: null, revision: 0 } }),
+  );
+  await page.getByRole('button', { name: 'Not downloaded', exact: true }).click();
+  await expect(page.getByRole('button', { name: 'Clear filters' })).toBeVisible();
+  await capture('orders-empty');
 });
 
-test('no data', async ({ page, openApp, capture }) => {
+test('no data', async ({ page, openApp, ownerApi, capture }) => {
   await openApp();
   await openInsights(page, 'Income');
   await expect(page.getByText('No orders in this period')).toBeVisible();
   await capture('income-empty');
 
+  await openInsights(page, 'Audience');
+  await expect(page.getByText('No posts yet')).toBeVisible();
+  await capture('audience-empty');
+
+  const audience = { ...(await ownerApi.get('/audience')), lastSyncedAt: null };
+  await page.route('**/audience', (route) => route.fulfill({ json: audience }));
+  await page.reload();
   await openInsights(page, 'Audience');
   await expect(page.getByText('Fetching your insights')).toBeVisible();
   await capture('audience-first-sync');

@@ -50,15 +50,22 @@ function PresentedSheet({
   }, [onClose]);
 
   const requestClose = useCallback(() => onCloseRef.current?.(), []);
+  // A closing sheet captures touches, so a double tap cannot confirm twice.
+  const isClosing = () => onCloseRef.current === null;
 
   useEffect(() => {
     Keyboard.dismiss();
-    modalRef.current.present();
+    const modal = modalRef.current;
+    modal.present();
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       requestClose();
       return true;
     });
-    return () => subscription.remove();
+    return () => {
+      subscription.remove();
+      // Without this, a modal unmounted before its entry animation starts stays on screen.
+      modal.dismiss();
+    };
   }, [requestClose]);
 
   const renderBackdrop = useCallback(
@@ -94,6 +101,7 @@ function PresentedSheet({
               aria-modal
               aria-label={title}
               onAccessibilityEscape={requestClose}
+              onStartShouldSetResponderCapture={isClosing}
               style={{ paddingBottom: insets.bottom + spacing.lg }}
             >
               <SheetHeader title={title} subtitle={subtitle} onClose={requestClose} />

@@ -23,7 +23,7 @@ export function SkeletonGroup({ label = 'Loading', style, children }) {
 
   useEffect(() => {
     if (!isMotionReduced) {
-      opacity.set(withRepeat(withTiming(0.55, { duration: PULSE_DURATION_MS }), -1, true));
+      opacity.set(withRepeat(withTiming(0.65, { duration: PULSE_DURATION_MS }), -1, true));
     }
     return () => cancelAnimation(opacity);
   }, [opacity, isMotionReduced]);

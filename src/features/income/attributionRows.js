@@ -6,17 +6,15 @@ export const GROUPINGS = [
   { value: 'keywords', label: 'By keyword' },
 ];
 
+const NO_KEYWORD = { key: 'none', label: 'No keyword', icon: 'minus', tone: 'neutral' };
 const UNATTRIBUTED = { key: 'unattributed', label: 'Unattributed', icon: 'help', tone: 'neutral' };
 
-function getRowIdentity({ source, keyword }) {
-  if (source) {
-    const { label, icon } = LEAD_SOURCES[source];
-    return { key: source, label, icon, tone: 'accent' };
-  }
-  return keyword
-    ? { key: `#${keyword}`, label: keyword, icon: 'pound', tone: 'accent' }
-    : UNATTRIBUTED;
-}
+const IDENTITY_GETTERS = {
+  sources: ({ source }) =>
+    source ? { key: source, ...LEAD_SOURCES[source], tone: 'accent' } : UNATTRIBUTED,
+  keywords: ({ keyword }) =>
+    keyword ? { key: `#${keyword}`, label: keyword, icon: 'pound', tone: 'accent' } : NO_KEYWORD,
+};
 
 function describeCounts({ leadCount, emailCount, buyerCount }) {
   const buyers = formatCount(buyerCount, 'buyer');
@@ -33,7 +31,7 @@ export function listAttributionRows(income, grouping) {
   const earnedMinor = rows.reduce((total, row) => total + Math.max(0, row.netMinor), 0);
 
   return rows.map((row) => ({
-    ...getRowIdentity(row),
+    ...IDENTITY_GETTERS[grouping](row),
     counts: describeCounts(row),
     netMinor: row.netMinor,
     share: row.netMinor > 0 ? row.netMinor / earnedMinor : 0,

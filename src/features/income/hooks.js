@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 
 import { createQueryKey } from '../../api/queryKeys';
@@ -5,11 +6,17 @@ import { EMBEDDED_CONTACT } from '../../realtime/embeddedContact';
 import { useLiveList } from '../../realtime/useLiveList';
 import { fetchIncome, fetchOrders } from './api';
 
+const INVALIDATING_EVENTS = ['order.updated', 'workspace.updated'];
+
+/** Page views and new leads do not invalidate it, so a stale result refetches on focus. */
 export function useIncome(period) {
+  const isFocused = useIsFocused();
+
   return useQuery({
     queryKey: createQueryKey('income', period),
     queryFn: ({ signal }) => fetchIncome(period, signal),
-    meta: { invalidateOn: ['order.updated', 'workspace.updated'] },
+    subscribed: isFocused,
+    meta: { invalidateOn: INVALIDATING_EVENTS },
   });
 }
 
@@ -24,6 +31,6 @@ export function useOrders({ period, productId, isNotDownloaded }) {
     queryKey: createQueryKey('orders', filter),
     fetchPage: (params, signal) => fetchOrders({ ...filter, ...params }, signal),
     embedded: [EMBEDDED_CONTACT],
-    invalidateOn: ['order.updated', 'workspace.updated'],
+    invalidateOn: INVALIDATING_EVENTS,
   });
 }

@@ -23,3 +23,8 @@ export const PERIODS = {
   '30d': createRollingPeriod(30),
   '90d': createRollingPeriod(90),
 };
+
+export const PERIOD_OPTIONS = Object.entries(PERIODS).map(([value, { chipLabel }]) => ({
+  value,
+  label: chipLabel,
+}));

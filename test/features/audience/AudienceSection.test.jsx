@@ -2,6 +2,7 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { InsightsScreen } from '../../../src/features/insights/screens/InsightsScreen';
 import {
+  buildConnections,
   buildPage,
   createErrorResponse,
   createId,
@@ -77,6 +78,16 @@ test.each([
   await renderAudience(options);
 
   expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+});
+
+test('asks to connect when an expired token blocks the first sync', async () => {
+  mockRoute('GET /connections', buildConnections({ social: { status: 'token_expired' } }));
+
+  await renderAudience({
+    audience: buildAudience({ followers: NO_FOLLOWERS, lastSyncedAt: null }),
+  });
+
+  expect(await screen.findByText('Connect Instagram')).toBeOnTheScreen();
 });
 
 test('keeps the chart when only the posts fail', async () => {

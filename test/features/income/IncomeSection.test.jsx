@@ -137,7 +137,15 @@ test('attributes income by keyword and shows the remainder', async () => {
   expect(
     screen.getByLabelText('GUIDE: $60.00 net. 9 leads · 4 emails · 1 buyer'),
   ).toBeOnTheScreen();
-  expect(screen.getByLabelText('Unattributed: $25.00 net. 1 buyer')).toBeOnTheScreen();
+  expect(screen.getByLabelText('No keyword: $25.00 net. 1 buyer')).toBeOnTheScreen();
+});
+
+test('shows the income of buyers who are not leads as unattributed', async () => {
+  const sources = [buildAttribution({ source: null, buyerCount: 1, netMinor: 8_500 })];
+
+  await renderIncome(buildIncome({ sources }));
+
+  expect(screen.getByLabelText('Unattributed: $85.00 net. 1 buyer')).toBeOnTheScreen();
 });
 
 test('updates when an order arrives', async () => {

@@ -6,9 +6,11 @@ import { useTheme } from '../../theme';
 import { useSvgId } from '../useSvgId';
 import { getAreaPath, getBars, getIsolatedIndexes, getLinePath } from './chartGeometry';
 
-export const COMPARISON_DASHES = '4 4';
+export const COMPARISON_DASHES = '3 4';
 
 const LABEL_FONT_SIZE = 11;
+// Narrower bars are lighter, so that the dashed comparison stays legible over them.
+const MIN_OPAQUE_BAR_WIDTH = 4;
 
 function getDateLabelPosition(index, pointCount, { getX, plotWidth, slotWidth }) {
   const fitsInSlot = slotWidth >= 36;
@@ -68,6 +70,7 @@ export const BarSeries = memo(function BarSeries({ points, geometry }) {
       key={index}
       {...rectangle}
       rx={Math.min(5, rectangle.width / 2.5, rectangle.height / 2)}
+      opacity={rectangle.width < MIN_OPAQUE_BAR_WIDTH ? 0.6 : 1}
       fill={isNegative ? colors.danger : colors.accent}
     />
   ));

@@ -4,6 +4,7 @@ import { area, curveMonotoneX, line } from 'd3-shape';
 const PLOT_TOP = 10;
 const DATE_AXIS_HEIGHT = 24;
 const TICK_COUNT = 3;
+const DOMAIN_PADDING_RATIO = 0.08;
 const LABEL_CHARACTER_WIDTH = 6.4;
 const LABEL_GAP = 10;
 const MAX_BAR_WIDTH = 24;
@@ -13,23 +14,13 @@ function isPresent(value) {
   return value !== null && value !== undefined;
 }
 
+/** Pads the extremes instead of rounding them to ticks, so the series fills the plot. */
 function getValueDomain(values, includesZero) {
   const bounds = includesZero || values.length === 0 ? [0, ...values] : values;
   const min = Math.min(...bounds);
   const max = Math.max(...bounds);
-  if (min !== max) {
-    return [min, max];
-  }
-  return min === 0 ? [0, 1] : [min - 1, max + 1];
-}
-
-/** Rounds the domain to ticks, except that a slightly negative day gets no whole interval. */
-function createValueScale(values, includesZero) {
-  const [min, max] = getValueDomain(values, includesZero);
-  const scale = scaleLinear().domain([min, max]).nice(TICK_COUNT);
-  const [roundedMin, roundedMax] = scale.domain();
-  const isSlightlyNegative = min < 0 && max > 0 && min > roundedMin / 2;
-  return isSlightlyNegative ? scale.domain([min, roundedMax]) : scale;
+  const padding = (max - min) * DOMAIN_PADDING_RATIO || 1;
+  return [min === 0 ? 0 : min - padding, max + padding];
 }
 
 /** Values are integers, so fractional ticks are dropped; an all-zero series has only the baseline. */
@@ -69,7 +60,7 @@ export function createChartGeometry({
 }) {
   const values = points.flatMap((point) => [point.value, point.previousValue]).filter(isPresent);
   const plotBottom = height - DATE_AXIS_HEIGHT;
-  const getY = createValueScale(values, includesZero).range([plotBottom, PLOT_TOP]);
+  const getY = scaleLinear(getValueDomain(values, includesZero), [plotBottom, PLOT_TOP]);
 
   const tickValues = getTickValues(getY, values);
   const tickLabels = getTickLabels(tickValues, formatTick, formatValue);

@@ -19,6 +19,7 @@ import {
 import { useWorkspace } from '../../../stores/session';
 import { formatTimeAgo } from '../../../utils/dates';
 import { NotConnectedState } from '../../connections/components/NotConnectedState';
+import { useConnections } from '../../connections/hooks';
 import { useAudience, useTopPosts } from '../hooks';
 import { METRICS } from '../metrics';
 import { MetricCard } from './MetricCard';
@@ -35,12 +36,13 @@ function AudienceSkeleton() {
 
 function NoAudienceState() {
   const { socialAccountId } = useWorkspace();
+  const socialStatus = useConnections().data?.social.status ?? 'connected';
 
-  return socialAccountId ? (
+  return socialAccountId && socialStatus === 'connected' ? (
     <EmptyState
       illustration="chart"
       title="Fetching your insights"
-      message="We're collecting your last 90 days from Instagram. They'll appear here on their own."
+      message="Your last 90 days on Instagram will appear here in a few minutes."
     />
   ) : (
     <NotConnectedState connection="social" />

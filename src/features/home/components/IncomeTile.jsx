@@ -14,7 +14,7 @@ import { formatRoundedMoney } from '../../../utils/money';
 import { MISSING_VALUE } from '../../../utils/numbers';
 import { getWeekBars } from '../week';
 
-const BARS_HEIGHT = 54;
+const BARS_HEIGHT = 46;
 const MAX_FIGURE_LENGTH_BESIDE_BARS = 8;
 const COMPARISON_LABEL = 'vs this time last week';
 const NOT_CONNECTED_LABEL = 'Connect your shop to see it';

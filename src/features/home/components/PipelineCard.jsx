@@ -69,7 +69,7 @@ export function PipelineCard({ stages, onOpenLeads }) {
           <ListRow
             leading={<IconTile icon="account-multiple-outline" size={40} />}
             title="No leads yet"
-            subtitle="Ask your followers to comment your keyword."
+            subtitle="Comments and DMs will land here."
             numberOfLines={2}
           />
         </Card>

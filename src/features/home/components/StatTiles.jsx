@@ -5,6 +5,7 @@ import { formatCompactNumber, formatNumber, MISSING_VALUE } from '../../../utils
 
 const MIN_COMPACT_COUNT = 10_000;
 const MIN_TILE_WIDTH = 80;
+const MIN_WIDTH_FOR_LARGE_FIGURES = 360;
 
 function formatTileCount(count) {
   return Math.abs(count) >= MIN_COMPACT_COUNT ? formatCompactNumber(count) : formatNumber(count);
@@ -29,7 +30,7 @@ function getFollowerTile({ change, changeDayCount }) {
 
 /** Its minimum width grows with the font scale, so the tiles wrap under large text. */
 function StatTile({ icon, tone, figure, label, onPress }) {
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
 
   return (
     <Card
@@ -38,7 +39,11 @@ function StatTile({ icon, tone, figure, label, onPress }) {
       style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
     >
       <IconTile icon={icon} tone={tone} style={styles.icon} />
-      <Text variant="figureMedium" numberOfLines={1} adjustsFontSizeToFit>
+      <Text
+        variant={width < MIN_WIDTH_FOR_LARGE_FIGURES ? 'heading' : 'figureMedium'}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
         {figure}
       </Text>
       <Text variant="caption" color="textSecondary">

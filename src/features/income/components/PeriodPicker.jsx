@@ -1,16 +1,16 @@
 import { StyleSheet } from 'react-native';
 
 import { Chip, ChipRow, spacing } from '../../../design-system';
-import { PERIODS } from '../periods';
+import { PERIOD_OPTIONS } from '../periods';
 
 export function PeriodPicker({ period, onChange }) {
   return (
     <ChipRow role="tablist" aria-label="Period" style={styles.chips}>
-      {Object.entries(PERIODS).map(([value, { chipLabel }]) => (
+      {PERIOD_OPTIONS.map(({ value, label }) => (
         <Chip
           key={value}
           role="tab"
-          label={chipLabel}
+          label={label}
           isSelected={value === period}
           onPress={() => onChange(value)}
         />

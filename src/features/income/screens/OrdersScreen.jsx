@@ -1,5 +1,6 @@
 import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PagedList } from '../../../components/PagedList';
 import {
@@ -21,9 +22,9 @@ import { OrderRow } from '../components/OrderRow';
 import { ProductChip, SelectChip } from '../components/SelectChip';
 import { useIncome, useOrders } from '../hooks';
 import { markDayBoundaries } from '../orderRows';
-import { PERIODS } from '../periods';
+import { PERIOD_OPTIONS, PERIODS } from '../periods';
 
-const PERIOD_OPTIONS = Object.entries(PERIODS).map(([value, { label }]) => ({ value, label }));
+const SAFE_AREA_EDGES = ['top', 'left', 'right'];
 const NO_REFINEMENT = { productId: null, isNotDownloaded: false };
 
 /** Income has no totals by download status, so that filter has no summary. */
@@ -41,7 +42,7 @@ function NoOrdersState({ isRefined, onClearFilters }) {
       title="No orders in this period"
       message={
         isRefined
-          ? 'None of them match these filters.'
+          ? 'Nothing matches the selected filters.'
           : 'New orders from your shop appear here as they are paid.'
       }
       actionLabel={isRefined && 'Clear filters'}
@@ -53,6 +54,7 @@ function NoOrdersState({ isRefined, onClearFilters }) {
 export function OrdersScreen({ navigation, route }) {
   const { period, productId = null } = route.params;
   const workspace = useWorkspace();
+  const insets = useSafeAreaInsets();
   const [filter, setFilter] = useState({ ...NO_REFINEMENT, period, productId });
   const orders = useOrders(filter);
   const { data: income, refetch: refetchIncome } = useIncome(filter.period);
@@ -78,7 +80,7 @@ export function OrdersScreen({ navigation, route }) {
   );
 
   return (
-    <Screen>
+    <Screen edges={SAFE_AREA_EDGES}>
       <BackHeader
         title="Orders"
         subtitle={describeTotals(income, filter, workspace)}
@@ -107,6 +109,7 @@ export function OrdersScreen({ navigation, route }) {
         list={orders}
         data={rows}
         renderItem={renderRow}
+        contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
         onRefresh={refetchIncome}
         errorTitle="Couldn't load your orders"
         skeleton={
