@@ -44,14 +44,6 @@ def _configure_app(app: APIFlask, settings: Settings) -> None:
         AUTO_SERVERS=False,
         SECURITY_SCHEMES={"ChallengeToken": {"type": "http", "scheme": "bearer"}},
         SQLALCHEMY_DATABASE_URI=settings.sqlalchemy_url,
-        SQLALCHEMY_ENGINE_OPTIONS={
-            "pool_size": 10,
-            "max_overflow": 10,
-            "pool_pre_ping": True,
-            "hide_parameters": True,
-            # JIT compilation takes longer than any query here.
-            "connect_args": {"options": "-c timezone=UTC -c jit=off"},
-        },
         RATELIMIT_STORAGE_URI=settings.redis_url,
         RATELIMIT_STORAGE_OPTIONS={
             "key_prefix": f"{settings.redis_key_prefix}:limits",

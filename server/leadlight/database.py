@@ -7,6 +7,7 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID, uuid4
 
+import pydantic_core
 from cryptography.fernet import Fernet
 from flask_sqlalchemy import SQLAlchemy
 from sqlalchemy import BigInteger, DateTime, Dialect, Enum, ForeignKey, MetaData, Text, text
@@ -43,7 +44,19 @@ class Model(DeclarativeBase):
     )
 
 
-db = SQLAlchemy(metadata=Model.metadata, session_options={"expire_on_commit": False})
+db = SQLAlchemy(
+    metadata=Model.metadata,
+    session_options={"expire_on_commit": False},
+    engine_options={
+        "pool_size": 10,
+        "max_overflow": 10,
+        "pool_pre_ping": True,
+        "hide_parameters": True,
+        "json_deserializer": pydantic_core.from_json,
+        # JIT compilation takes longer than any query here.
+        "connect_args": {"options": "-c timezone=UTC -c jit=off"},
+    },
+)
 
 PrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
 WorkspaceId = Annotated[UUID, mapped_column(ForeignKey("workspaces.id", ondelete="CASCADE"))]
@@ -56,6 +69,15 @@ _TAKE_ADVISORY_LOCK = text("SELECT pg_advisory_xact_lock(hashtextextended(:name,
 def take_advisory_lock(name: str) -> None:
     """Lock `name` until the transaction ends, for an invariant that has no row to lock."""
     db.session.execute(_TAKE_ADVISORY_LOCK, {"name": name})
+
+
+def begin_read_only_work() -> None:
+    """Run the session's next statements without a transaction.
+
+    Under READ COMMITTED they see the same rows. This saves two round trips and keeps psycopg's
+    prepared statements, which a rollback discards.
+    """
+    db.session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
 
 
 class EncryptedText(TypeDecorator[str]):

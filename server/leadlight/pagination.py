@@ -1,7 +1,7 @@
 """Keyset paging and `since` catch-up for list endpoints."""
 
 import base64
-from collections.abc import Callable, Sequence
+from collections.abc import Callable
 from dataclasses import dataclass
 from functools import cached_property
 from typing import Any, Generic, TypeVar
@@ -9,7 +9,7 @@ from uuid import UUID
 
 import pydantic_core
 from pydantic import AwareDatetime, Field, TypeAdapter
-from sqlalchemy import RowMapping, Select, tuple_
+from sqlalchemy import Select, tuple_
 from sqlalchemy.orm import InstrumentedAttribute
 
 from leadlight.caller import Caller
@@ -54,7 +54,7 @@ class Keyset:
         columns = [self.time_column, self.id_column]
         return [column.desc() if self.is_descending else column.asc() for column in columns]
 
-    def encode_cursor(self, row: RowMapping) -> str:
+    def encode_cursor(self, row: dict[str, Any]) -> str:
         position = [row[self.time_column.key], row[self.id_column.key]]
         return base64.urlsafe_b64encode(pydantic_core.to_json(position)).decode()
 
@@ -67,8 +67,11 @@ class Keyset:
         return statement.where(key < position if self.is_descending else key > position)
 
 
-def fetch_rows(statement: AnySelect) -> Sequence[RowMapping]:
-    return db.session.execute(statement).mappings().all()
+def fetch_rows(statement: AnySelect) -> list[dict[str, Any]]:
+    """Return plain dictionaries, which pydantic reads several times faster than result rows."""
+    result = db.session.execute(statement)
+    column_names = list(result.keys())
+    return [dict(zip(column_names, row, strict=True)) for row in result.all()]
 
 
 def load_page(

@@ -1,14 +1,22 @@
 """Bearer-token authentication for API blueprints."""
 
 from apiflask import APIBlueprint, HTTPError, HTTPTokenAuth
+from flask import request
 
 from leadlight.accounts.sessions import find_caller
 from leadlight.caller import Caller
+from leadlight.database import begin_read_only_work
 from leadlight.errors import render_error
 
 session_auth = HTTPTokenAuth(security_scheme_name="SessionToken")
-session_auth.verify_token(find_caller)
 session_auth.error_processor(render_error)
+
+
+@session_auth.verify_token
+def authenticate_request(token: str) -> Caller | None:
+    if request.method == "GET":
+        begin_read_only_work()
+    return find_caller(token)
 
 
 def create_authenticated_blueprint(name: str) -> APIBlueprint:

@@ -63,6 +63,8 @@ def commit_changes() -> None:
     db.session.commit()
     for workspace_id, revision in revisions.items():
         _emit_events(workspace_id, revision, pending_changes[workspace_id])
+    # Ends the transaction that read the events' rows.
+    db.session.commit()
 
 
 def get_workspace_room(workspace_id: UUID) -> str:

@@ -1,11 +1,10 @@
 """Leads, buyers and net income by lead source and by keyword."""
 
 from collections import Counter, defaultdict
-from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import RowMapping, and_, func, select
+from sqlalchemy import and_, func, select
 
 from leadlight.contacts.models import Contact
 from leadlight.pagination import fetch_rows
@@ -26,7 +25,7 @@ def get_attribution(
     )
 
 
-def _count_new_leads(workspace_id: UUID, period: Period) -> Sequence[RowMapping]:
+def _count_new_leads(workspace_id: UUID, period: Period) -> list[dict[str, Any]]:
     has_email = and_(
         Contact.id == Lead.contact_id,
         Contact.workspace_id == workspace_id,
@@ -45,7 +44,7 @@ def _count_new_leads(workspace_id: UUID, period: Period) -> Sequence[RowMapping]
     )
 
 
-def _sum_buyers(workspace_id: UUID, period: Period) -> Sequence[RowMapping]:
+def _sum_buyers(workspace_id: UUID, period: Period) -> list[dict[str, Any]]:
     buyers = (
         select(Order.contact_id, func.sum(Order.net_minor).label("net_minor"))
         .where(Order.workspace_id == workspace_id, period.contains(Order.paid_at))
@@ -65,7 +64,7 @@ def _sum_buyers(workspace_id: UUID, period: Period) -> Sequence[RowMapping]:
     )
 
 
-def _group_rows(rows: Sequence[RowMapping], column_name: str) -> list[dict[str, Any]]:
+def _group_rows(rows: list[dict[str, Any]], column_name: str) -> list[dict[str, Any]]:
     """Sum `rows` by `column_name`: the highest net first, and the NULL group last."""
     totals: defaultdict[str | None, Counter[str]] = defaultdict(Counter)
     for row in rows:
