@@ -30,6 +30,11 @@
         scrollbar-width: none;
       }
 
+      /* A browser scrolls a clipped view to reveal a focused input, which displaces a sheet. */
+      [style*='overflow: hidden'] {
+        overflow: clip !important;
+      }
+
       input,
       textarea {
         outline: none;
