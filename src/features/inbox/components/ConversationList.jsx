@@ -1,0 +1,84 @@
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useIsOnline } from '../../../api/connectivity';
+import { PagedList } from '../../../components/PagedList';
+import { EmptyState, spacing } from '../../../design-system';
+import { ROUTES } from '../../../navigation/routes';
+import { NotConnectedState } from '../../connections/components/NotConnectedState';
+import { useConversationActions, useConversations } from '../hooks/conversations';
+import { useSocialStatus } from '../hooks/replies';
+import { ConnectionNotice } from './ConnectionNotice';
+import { ConversationRow } from './ConversationRow';
+
+const EMPTY_STATES = {
+  all: {
+    title: 'No conversations',
+    message: 'DMs, story replies and keyword comments will show up here as they arrive.',
+  },
+  awaitingReply: {
+    title: "You're all caught up",
+    message: 'Nobody is waiting for a reply. New questions will show up here, most urgent first.',
+  },
+  automated: {
+    title: 'No automations running',
+    message: 'When someone sends one of your keywords, you can follow the flow here.',
+  },
+  archived: {
+    title: 'No archived conversations',
+    message: 'Swipe a conversation left to archive it. A new message brings it back.',
+  },
+};
+
+export function ConversationList({ filterName }) {
+  const navigation = useNavigation();
+  const list = useConversations(filterName);
+  const { toggleArchived } = useConversationActions();
+  const isOnline = useIsOnline();
+  const socialStatus = useSocialStatus();
+  const [isAtTop, setIsAtTop] = useState(true);
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
+
+  const openConversation = useCallback(
+    (conversationId) => navigation.navigate(ROUTES.CONVERSATION, { conversationId }),
+    [navigation],
+  );
+  const showsConnectState = socialStatus === 'not_connected' && list.data?.length === 0;
+
+  return (
+    <>
+      {!showsConnectState && <ConnectionNotice style={styles.notice} />}
+      <PagedList
+        ref={listRef}
+        list={list}
+        errorTitle="Couldn't load conversations"
+        empty={
+          showsConnectState ? (
+            <NotConnectedState connection="social" />
+          ) : (
+            <EmptyState illustration="inbox" {...EMPTY_STATES[filterName]} />
+          )
+        }
+        // At the top, a new first row must come into view instead of being inserted above it.
+        maintainVisibleContentPosition={{ disabled: isAtTop }}
+        onScroll={({ nativeEvent }) => setIsAtTop(nativeEvent.contentOffset.y <= 0)}
+        renderItem={({ item, index }) => (
+          <ConversationRow
+            conversation={item}
+            isFirst={index === 0}
+            isLast={index === list.data.length - 1}
+            canArchive={isOnline}
+            onOpen={openConversation}
+            onToggleArchived={toggleArchived}
+          />
+        )}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { marginHorizontal: spacing.gutter, marginBottom: spacing.sm },
+});

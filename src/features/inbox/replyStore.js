@@ -1,0 +1,67 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createStore } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+import { useSessionStore } from '../../stores/session';
+import { getUserStorageKey } from '../../stores/userStorage';
+
+export const UNDELIVERED_REASON = "Couldn't reach Leadlight";
+
+function createUserStorage(userId) {
+  return {
+    getItem: (key) => AsyncStorage.getItem(key),
+    // A request that settles after sign-out must not recreate the cleared key.
+    setItem: (key, value) =>
+      useSessionStore.getState().user?.id === userId && AsyncStorage.setItem(key, value),
+  };
+}
+
+/** A request does not outlive the process, so a restored message is failed until it is retried. */
+function selectPersistedState({ drafts, outbox }) {
+  return {
+    drafts,
+    outbox: outbox
+      .filter((message) => message.isLocal)
+      .map((message) => ({
+        ...message,
+        status: 'failed',
+        failureReason: message.failureReason ?? UNDELIVERED_REASON,
+      })),
+  };
+}
+
+/**
+ * Creates the device store of one user's unsent text. `drafts` maps a conversation ID to its
+ * composer text. `outbox` holds each submitted message until the server's message list includes it;
+ * `isLocal` marks those that the server has not acknowledged.
+ */
+export function createReplyStore(userId) {
+  const createState = (set) => ({
+    drafts: {},
+    outbox: [],
+
+    setDraft: (conversationId, text) =>
+      set((state) => {
+        const drafts = { ...state.drafts, [conversationId]: text };
+        if (text === '') {
+          delete drafts[conversationId];
+        }
+        return { drafts };
+      }),
+
+    putInOutbox: (message) =>
+      set(({ outbox }) => ({ outbox: [...outbox.filter(({ id }) => id !== message.id), message] })),
+
+    removeFromOutbox: (shouldRemove) =>
+      set(({ outbox }) => ({ outbox: outbox.filter((message) => !shouldRemove(message)) })),
+  });
+
+  return createStore(
+    persist(createState, {
+      name: getUserStorageKey(userId, 'replies'),
+      version: 1,
+      storage: createJSONStorage(() => createUserStorage(userId)),
+      partialize: selectPersistedState,
+    }),
+  );
+}

@@ -1,0 +1,35 @@
+import { IconButton, LargeTitleHeader, Screen } from '../../../design-system';
+import { ROUTES } from '../../../navigation/routes';
+import { ConversationList } from '../components/ConversationList';
+import { InboxFilters } from '../components/InboxFilters';
+
+export function InboxScreen({ navigation, route }) {
+  const filterName = route.params?.filter ?? 'all';
+
+  return (
+    <Screen hasTabBar>
+      <LargeTitleHeader
+        title="Inbox"
+        actions={
+          <>
+            <IconButton
+              icon="magnify"
+              label="Search"
+              onPress={() => navigation.navigate(ROUTES.SEARCH)}
+            />
+            <IconButton
+              icon="text-box-multiple-outline"
+              label="Saved replies"
+              onPress={() => navigation.navigate(ROUTES.SAVED_REPLIES)}
+            />
+          </>
+        }
+      />
+      <InboxFilters
+        filterName={filterName}
+        onChange={(filter) => navigation.setParams({ filter })}
+      />
+      <ConversationList key={filterName} filterName={filterName} />
+    </Screen>
+  );
+}
