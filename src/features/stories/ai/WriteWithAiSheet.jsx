@@ -19,7 +19,7 @@ const ERROR_MESSAGES = {
 };
 
 /** Holds its own text: the sheet's portal passes props on late, which would move the cursor. */
-function PromptField({ initialValue, onChangeText }) {
+function PromptField({ initialValue, isTooLong, onChangeText }) {
   const [value, setValue] = useState(initialValue);
 
   function handleChangeText(text) {
@@ -33,6 +33,7 @@ function PromptField({ initialValue, onChangeText }) {
       label="What's the story about? (optional)"
       placeholder="My new guide launches on Friday. Ask people to reply GUIDE."
       value={value}
+      error={isTooLong && `Use at most ${MAX_PROMPT_LENGTH} characters.`}
       characterLimit={MAX_PROMPT_LENGTH}
       inputStyle={styles.prompt}
       onChangeText={handleChangeText}
@@ -69,7 +70,8 @@ export function WriteWithAiSheet({ isOpen, frames, onWritten, onClose }) {
   });
 
   const photoCount = selection.selectedPhotos.length;
-  const canWrite = isOnline && photoCount > 0 && Array.from(prompt).length <= MAX_PROMPT_LENGTH;
+  const isPromptTooLong = Array.from(prompt).length > MAX_PROMPT_LENGTH;
+  const canWrite = isOnline && photoCount > 0 && !isPromptTooLong;
 
   function startWriting() {
     Keyboard.dismiss();
@@ -104,7 +106,7 @@ export function WriteWithAiSheet({ isOpen, frames, onWritten, onClose }) {
             onAdd={selection.addFromLibrary}
           />
           {selection.isAccessDenied && <PhotoAccessNotice />}
-          <PromptField initialValue={prompt} onChangeText={setPrompt} />
+          <PromptField initialValue={prompt} isTooLong={isPromptTooLong} onChangeText={setPrompt} />
           {photoLimit === 0 && (
             <Notice tone="warning" message="This story is full. Delete a frame to make room." />
           )}

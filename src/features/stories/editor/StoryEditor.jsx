@@ -3,7 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton, Screen } from '../../../design-system';
 import { WriteWithAiSheet } from '../ai/WriteWithAiSheet';
+import { createTextLayer } from '../document/factories';
 import { findLayer } from '../document/operations';
+import { findFreePosition } from '../document/queries';
 import { ExportSheet } from '../export/ExportSheet';
 import { ExportStage } from '../export/ExportStage';
 import { useStoryExport } from '../export/useStoryExport';
@@ -69,6 +71,10 @@ export function StoryEditor({ story, syncStatus, remoteUpdateCount, saveFrames, 
     [openTextTool],
   );
 
+  function addText() {
+    openTextTool(createTextLayer({ text: '' }, findFreePosition(frame)));
+  }
+
   function saveText(layer) {
     layerActions.saveText(layer, tool.sessionId);
     selectLayer(layer.id);
@@ -80,7 +86,7 @@ export function StoryEditor({ story, syncStatus, remoteUpdateCount, saveFrames, 
   }
 
   const tools = [
-    { icon: 'format-text', label: 'Add text', onPress: () => openTextTool() },
+    { icon: 'format-text', label: 'Add text', onPress: addText },
     { icon: 'sticker-emoji', label: 'Add sticker', onPress: () => setSheetName('stickers') },
     {
       icon: 'image-outline',
@@ -138,7 +144,7 @@ export function StoryEditor({ story, syncStatus, remoteUpdateCount, saveFrames, 
               hiddenLayerId={tool?.layer?.id}
               feedback={feedback}
               onLayerPress={handleLayerPress}
-              onBackgroundPress={() => (selectedLayer ? selectLayer(null) : openTextTool())}
+              onBackgroundPress={() => (selectedLayer ? selectLayer(null) : addText())}
               onTransform={layerActions.transformLayer}
               onDelete={layerActions.deleteLayer}
             />
@@ -201,7 +207,10 @@ export function StoryEditor({ story, syncStatus, remoteUpdateCount, saveFrames, 
         />
       )}
 
-      <StickerSheet {...getSheetProps('stickers')} onSelect={layerActions.addSticker} />
+      <StickerSheet
+        {...getSheetProps('stickers')}
+        onSelect={(stickerId) => layerActions.addSticker(stickerId, findFreePosition(frame))}
+      />
       <FrameMenuSheet
         {...getSheetProps('frameMenu')}
         frame={frame}

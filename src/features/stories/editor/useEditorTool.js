@@ -2,8 +2,6 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import uuid from 'react-native-uuid';
 
-import { createTextLayer } from '../document/factories';
-
 /**
  * Tracks the tool that has taken over the editor: null, or `{name, sessionId, layer?}`.
  * `sessionId` is new on each opening, so that one opening makes one drawing or
@@ -15,8 +13,7 @@ export function useEditorTool() {
   const toolActions = useMemo(
     () => ({
       openTool: (name) => setTool({ name, sessionId: uuid.v4() }),
-      openTextTool: (layer = createTextLayer({ text: '' })) =>
-        setTool({ name: 'text', sessionId: uuid.v4(), layer }),
+      openTextTool: (layer) => setTool({ name: 'text', sessionId: uuid.v4(), layer }),
       closeTool: () => setTool(null),
     }),
     [],

@@ -27,7 +27,7 @@ export function useLayerActions(editFrames, selectLayer) {
     }
 
     return {
-      addSticker: (stickerId) => addAndSelect(createStickerLayer(stickerId)),
+      addSticker: (stickerId, position) => addAndSelect(createStickerLayer(stickerId, position)),
       duplicateLayer: (layer) => addAndSelect(createOffsetCopy(layer)),
       addPhotos: (photos) => editFrame((frame) => addPhotos(frame, photos)),
       addStroke: (layerId, stroke) => editFrame((frame) => addStroke(frame, layerId, stroke)),

@@ -4,14 +4,16 @@ import { BLACK, getContrastingColor, isLightColor, WHITE } from './palette';
 /** In canvas units, padding included. Longer lines wrap. */
 export const MAX_TEXT_WIDTH = 980;
 
-const HORIZONTAL_PADDING_EM = 0.42;
-const VERTICAL_PADDING_EM = 0.2;
-
 export const FLEX_ALIGNMENTS = {
   left: 'flex-start',
   center: 'center',
   right: 'flex-end',
 };
+
+/** Returns the padding around text of `fontSize`, both in canvas units. */
+export function getTextPadding(fontSize) {
+  return { horizontal: fontSize * 0.24 + 20, vertical: fontSize * 0.06 + 16 };
+}
 
 function getTextColors({ color, highlight }) {
   switch (highlight) {
@@ -35,8 +37,9 @@ export function getTextStyles(payload, unitSize) {
   const { fontFamily, lineHeight } = STORY_FONTS[payload.fontIndex];
   const { color, backgroundColor } = getTextColors(payload);
   const fontSize = payload.fontSize * unitSize;
+  const padding = getTextPadding(payload.fontSize);
   return {
-    box: { backgroundColor, borderRadius: fontSize * 0.32 },
+    box: { backgroundColor, borderRadius: padding.horizontal * 0.75 * unitSize },
     // The padding belongs to the text, so that overhanging glyphs are not clipped.
     text: {
       color,
@@ -44,48 +47,9 @@ export function getTextStyles(payload, unitSize) {
       fontSize,
       lineHeight: fontSize * lineHeight,
       textAlign: payload.alignment,
-      paddingHorizontal: fontSize * HORIZONTAL_PADDING_EM,
-      paddingVertical: fontSize * VERTICAL_PADDING_EM,
+      paddingHorizontal: padding.horizontal * unitSize,
+      paddingVertical: padding.vertical * unitSize,
       includeFontPadding: false,
     },
   };
-}
-
-/** CJK characters and emoji, which are about one em wide, start at this code point. */
-const FIRST_WIDE_CODE_POINT = 0x2600;
-
-function estimateWidthInEm(text, characterWidth) {
-  return Array.from(text).reduce(
-    (width, character) =>
-      width + (character.codePointAt(0) >= FIRST_WIDE_CODE_POINT ? 1.1 : characterWidth),
-    0,
-  );
-}
-
-function estimateLineCount(paragraph, lineWidthInEm, characterWidth) {
-  let lineCount = 1;
-  let usedWidth = 0;
-  for (const word of paragraph.split(' ')) {
-    const wordWidth = estimateWidthInEm(word, characterWidth);
-    if (usedWidth > 0 && usedWidth + wordWidth > lineWidthInEm) {
-      lineCount += 1;
-      usedWidth = 0;
-    }
-    lineCount += Math.floor(wordWidth / lineWidthInEm);
-    usedWidth += (wordWidth % lineWidthInEm) + characterWidth / 2;
-  }
-  return lineCount;
-}
-
-/** Estimates the height of a text payload in canvas units, without laying it out. */
-export function estimateTextHeight({ text, fontIndex, fontSize }) {
-  const { lineHeight, characterWidth } = STORY_FONTS[fontIndex];
-  const lineWidthInEm = MAX_TEXT_WIDTH / fontSize - 2 * HORIZONTAL_PADDING_EM;
-  const lineCount = text
-    .split('\n')
-    .reduce(
-      (total, paragraph) => total + estimateLineCount(paragraph, lineWidthInEm, characterWidth),
-      0,
-    );
-  return fontSize * (lineCount * lineHeight + 2 * VERTICAL_PADDING_EM);
 }

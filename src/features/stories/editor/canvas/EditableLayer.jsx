@@ -63,7 +63,7 @@ export const EditableLayer = memo(function EditableLayer({
   }, [onTargetChange, id, kind, width, height, strokes, transform]);
 
   const opacity = useDerivedValue(() =>
-    withTiming(layerIdToDelete.get() === id ? 0.3 : 1, { duration: durations.fast }),
+    withTiming(layerIdToDelete.get() === id ? 0.5 : 1, { duration: durations.fast }),
   );
   const animatedStyle = useAnimatedStyle(() => ({
     ...getTransformStyle(transform.get(), unitSize),

@@ -10,6 +10,13 @@ import { useLayerGesture } from '../gestures/useLayerGesture';
 import { DragGuides } from './DragGuides';
 import { EditableLayer } from './EditableLayer';
 
+/** A tap can open the text tool under the finger, which must not receive the same tap. */
+function consumeTouch(event) {
+  if (event.cancelable) {
+    event.preventDefault();
+  }
+}
+
 /** A frame whose layers can be tapped, dragged, pinched and rotated. */
 export function LayerCanvas({
   frame,
@@ -61,7 +68,7 @@ export function LayerCanvas({
 
   return (
     <GestureDetector gesture={gesture}>
-      <View testID="story-canvas" collapsable={false}>
+      <View testID="story-canvas" collapsable={false} onTouchEnd={consumeTouch}>
         <FrameView frame={frame} width={width} renderLayer={renderLayer} />
         <DragGuides feedback={feedback} unitSize={unitSize} />
       </View>

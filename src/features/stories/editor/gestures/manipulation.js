@@ -83,7 +83,7 @@ export function moveManipulation(state, touches, targets, selectedLayerId) {
     ...state,
     hasMoved: true,
     isOverDeleteTarget,
-    snaps,
+    snaps: isOverDeleteTarget ? IDLE_MANIPULATION.snaps : snaps,
     transform: constrainTransform(transform, target.size),
   };
 }
