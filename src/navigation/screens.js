@@ -1,7 +1,9 @@
 import { HomeScreen } from '../features/home/screens/HomeScreen';
 import { OrdersScreen } from '../features/income/screens/OrdersScreen';
 import { InsightsScreen } from '../features/insights/screens/InsightsScreen';
+import { LeadsScreen } from '../features/leads/screens/LeadsScreen';
 import { SettingsScreen } from '../features/settings/screens/SettingsScreen';
+import { StageEditorScreen } from '../features/stages/screens/StageEditorScreen';
 import { StoriesListScreen } from '../features/stories/screens/StoriesListScreen';
 import { StoryEditorScreen } from '../features/stories/screens/StoryEditorScreen';
 import { ROUTES, TABS } from './routes';
@@ -9,6 +11,7 @@ import { ROUTES, TABS } from './routes';
 /** The tabs in order, each `{name, component, useBadgeCount?}`. */
 export const TAB_SCREENS = [
   { name: TABS.HOME, component: HomeScreen },
+  { name: TABS.LEADS, component: LeadsScreen },
   { name: TABS.STORIES, component: StoriesListScreen },
   { name: TABS.INSIGHTS, component: InsightsScreen },
 ];
@@ -17,6 +20,7 @@ export const TAB_SCREENS = [
 export const STACK_SCREENS = [
   { name: ROUTES.ORDERS, component: OrdersScreen },
   { name: ROUTES.SETTINGS, component: SettingsScreen },
+  { name: ROUTES.STAGE_EDITOR, component: StageEditorScreen },
   // The swipe to go back would compete with dragging a layer.
   { name: ROUTES.STORY_EDITOR, component: StoryEditorScreen, options: { gestureEnabled: false } },
 ];

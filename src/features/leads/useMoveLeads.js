@@ -12,11 +12,11 @@ import { moveLeads } from './api';
 
 const MOVE_ERROR_MESSAGES = { not_found: 'The lead or the stage no longer exists.' };
 
-function buildMoveEvents({ leads, stageId }) {
-  const stageChangedAt = getServerNow().toISOString();
+function buildMoveEvents({ leads, stageId, stageChangedAt }) {
+  const now = getServerNow().toISOString();
   return leads.map((lead) => ({
     name: 'lead.moved',
-    item: { ...lead, stageId, stageChangedAt },
+    item: { ...lead, stageId, stageChangedAt: stageChangedAt?.[lead.id] ?? now },
     previousStageId: lead.stageId,
   }));
 }
@@ -39,11 +39,8 @@ export function useMoveLeads() {
   const { mutate } = useOptimisticMutation({
     // Sends a move and its Undo in order.
     scope: { id: 'leadMoves' },
-    mutationFn: ({ leads, stageId }) =>
-      moveLeads(
-        leads.map((lead) => lead.id),
-        stageId,
-      ),
+    mutationFn: ({ leads, ...move }) =>
+      moveLeads({ leadIds: leads.map((lead) => lead.id), ...move }),
     getEvents: buildMoveEvents,
     onError: (error, variables) => {
       // After a timeout the server may have applied the move.
@@ -60,8 +57,11 @@ export function useMoveLeads() {
     (leads, stage) => {
       function undoMove() {
         haptics.playSelection();
-        const movedLeads = leads.map((lead) => ({ ...lead, stageId: stage.id }));
-        mutate({ leads: movedLeads, stageId: leads[0].stageId });
+        mutate({
+          leads: leads.map((lead) => ({ ...lead, stageId: stage.id })),
+          stageId: leads[0].stageId,
+          stageChangedAt: Object.fromEntries(leads.map((lead) => [lead.id, lead.stageChangedAt])),
+        });
       }
 
       haptics.playImpact();

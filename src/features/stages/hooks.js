@@ -12,7 +12,7 @@ import { applyMovesToCounts } from './stageCounts';
 
 const STAGE_EVENTS = ['lead.moved', 'stage.updated'];
 
-export const createStagesKey = (...parts) => createQueryKey('stages', ...parts);
+const createStagesKey = (...parts) => createQueryKey('stages', ...parts);
 
 function selectUncountedMoves({ writes }, includedWriteCount) {
   return selectOptimisticEvents(writes, includedWriteCount).filter(
@@ -20,17 +20,14 @@ function selectUncountedMoves({ writes }, includedWriteCount) {
   );
 }
 
-/**
- * The workspace's stages in order, as `data`. Each `leadCount` follows `filter` and includes this
- * device's moves at once.
- */
-export function useStages(filter = NO_FILTER) {
+function useStagesQuery(filter, select) {
   const queryClient = useQueryClient();
   const { store } = useLiveCache().optimisticEvents;
   const queryKey = createStagesKey(filter);
 
-  const { data, error, isPaused, refetch } = useQuery({
+  return useQuery({
     queryKey,
+    select,
     meta: { invalidateOn: filter.tag ? [...STAGE_EVENTS, 'contact.updated'] : STAGE_EVENTS },
     queryFn: async ({ signal }) => {
       const { confirmedCount } = store.getState();
@@ -43,6 +40,15 @@ export function useStages(filter = NO_FILTER) {
         : { items, includedWriteCount: confirmedCount };
     },
   });
+}
+
+/**
+ * The workspace's stages in order, as `data`. Each `leadCount` follows `filter` and includes this
+ * device's moves at once.
+ */
+export function useStages(filter = NO_FILTER) {
+  const { store } = useLiveCache().optimisticEvents;
+  const { data, error, isPaused, refetch } = useStagesQuery(filter);
   const moves = useStore(
     store,
     useShallow((state) => selectUncountedMoves(state, data?.includedWriteCount ?? 0)),
@@ -55,7 +61,21 @@ export function useStages(filter = NO_FILTER) {
   return { data: stages, error, isPaused, refetch };
 }
 
+const selectDefinitions = ({ items }) =>
+  items.map(({ id, name, systemKey }) => ({ id, name, systemKey }));
+
+/** The stages without their counts, so `data` keeps its identity when a lead moves. */
+export function useStageDefinitions() {
+  return useStagesQuery(NO_FILTER, selectDefinitions);
+}
+
 /** The stage with `stageId`, or undefined until the stages load. */
 export function useStage(stageId) {
-  return useStages().data?.find((stage) => stage.id === stageId);
+  return useStageDefinitions().data?.find((stage) => stage.id === stageId);
+}
+
+/** Returns a function that refetches the stages on screen, under every filter. */
+export function useRefetchStages() {
+  const queryClient = useQueryClient();
+  return () => queryClient.invalidateQueries({ queryKey: createStagesKey() });
 }

@@ -16,3 +16,7 @@ export function applyMovesToCounts(stages, moves, filter) {
       : { ...stage, leadCount: Math.max(0, stage.leadCount + countChange) };
   });
 }
+
+export function sumLeadCounts(stages) {
+  return stages.reduce((total, stage) => total + stage.leadCount, 0);
+}

@@ -1,12 +1,12 @@
 import { useIsOnline } from '../../../api/connectivity';
 import { OptionSheet } from '../../../design-system';
-import { useStages } from '../hooks';
+import { useStageDefinitions } from '../hooks';
 import { getStageIcon } from '../stageIcon';
 import { getStageTone } from '../stageTone';
 
 /** Lists the stages with `stageId` checked. Calls `onSelect(stage)` only for another stage. */
 export function StagePickerSheet({ stageId, onSelect, title = 'Move to stage', ...sheetProps }) {
-  const { data: stages = [] } = useStages();
+  const { data: stages = [] } = useStageDefinitions();
   const isOnline = useIsOnline();
 
   function handleSelect(selectedId) {

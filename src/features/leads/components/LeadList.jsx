@@ -1,0 +1,94 @@
+import { useCallback, useMemo, useRef } from 'react';
+import { View } from 'react-native';
+
+import { useIsOnline } from '../../../api/connectivity';
+import { PagedList } from '../../../components/PagedList';
+import { Button, createThemedStyles } from '../../../design-system';
+import { formatCount } from '../../../utils/numbers';
+import { orderStagesForMove } from '../../stages/stageOrder';
+import { useLeads } from '../hooks';
+import { useVisibleLeads } from '../useVisibleLeads';
+import { LeadCard } from './LeadCard';
+import { LeadsSkeleton } from './LeadsSkeleton';
+
+// The next card takes the position of a moved one, so a double tap would move both.
+const DOUBLE_TAP_INTERVAL_MS = 300;
+
+/** The leads of `stage` that match `filter`. `stages` and the card callbacks must be stable. */
+export function LeadList({ stage, stages, filter, selection, empty, onOpen, onMove, onRefresh }) {
+  const styles = useStyles();
+  const isOnline = useIsOnline();
+  const listRef = useRef(null);
+  const lastMoveTimeRef = useRef(0);
+  const list = useLeads(stage.id, filter);
+  const { rows, heldCount, skipIdleDelay, listProps } = useVisibleLeads(list.data);
+  const chipStages = useMemo(() => orderStagesForMove(stages, stage), [stages, stage]);
+  const { selectedIds, isSelecting, toggleLead } = selection;
+
+  const handleMove = useCallback(
+    (lead, destination) => {
+      if (Date.now() - lastMoveTimeRef.current > DOUBLE_TAP_INTERVAL_MS) {
+        lastMoveTimeRef.current = Date.now();
+        onMove([lead], destination);
+      }
+    },
+    [onMove],
+  );
+
+  const renderLead = useCallback(
+    ({ item: lead }) => (
+      <LeadCard
+        lead={lead}
+        chipStages={chipStages}
+        isOnline={isOnline}
+        isSelecting={isSelecting}
+        isSelected={selectedIds.has(lead.id)}
+        onOpen={onOpen}
+        onMove={handleMove}
+        onToggle={toggleLead}
+      />
+    ),
+    [chipStages, isOnline, isSelecting, selectedIds, onOpen, handleMove, toggleLead],
+  );
+
+  function showArrivals() {
+    skipIdleDelay();
+    listRef.current.scrollToOffset({ offset: 0, animated: true });
+  }
+
+  return (
+    <View style={styles.container}>
+      <PagedList
+        ref={listRef}
+        aria-label={`Leads in ${stage.name}`}
+        list={list}
+        data={rows}
+        renderItem={renderLead}
+        skeleton={<LeadsSkeleton />}
+        empty={empty}
+        errorTitle="Couldn't load your leads"
+        onRefresh={onRefresh}
+        {...listProps}
+      />
+      {heldCount > 0 && (
+        <Button
+          size="small"
+          icon="arrow-up"
+          label={formatCount(heldCount, 'new lead')}
+          style={styles.arrivals}
+          onPress={showArrivals}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ shadows, spacing }) => ({
+  container: { flex: 1 },
+  arrivals: {
+    position: 'absolute',
+    top: spacing.md,
+    alignSelf: 'center',
+    boxShadow: shadows.floating,
+  },
+}));

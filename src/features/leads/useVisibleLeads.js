@@ -1,0 +1,58 @@
+import { useEffect, useState } from 'react';
+
+import { EMPTY_VIEW, UPDATE_MODES, updateView } from './visibleLeads';
+
+/** How long after a touch arrivals stay held, so that a series of taps hits the intended rows. */
+export const IDLE_DELAY_MS = 1_500;
+const TOP_OFFSET_TOLERANCE = 8;
+
+function getUpdateMode(touchPhase, isScrolled) {
+  if (touchPhase === 'down') {
+    return UPDATE_MODES.FROZEN;
+  }
+  return touchPhase === 'released' || isScrolled ? UPDATE_MODES.HOLD_ARRIVALS : UPDATE_MODES.LIVE;
+}
+
+/**
+ * Delays changes to `leads` that would shift a row under the user's finger. Spread `listProps` on
+ * the list and render `rows`. Arrivals show once the list is idle at the top.
+ */
+export function useVisibleLeads(leads = EMPTY_VIEW.rows) {
+  const [touchPhase, setTouchPhase] = useState('idle');
+  const [isScrolled, setIsScrolled] = useState(false);
+  const [{ view, ...inputs }, setSnapshot] = useState({ view: EMPTY_VIEW });
+  const mode = getUpdateMode(touchPhase, isScrolled);
+
+  if (inputs.leads !== leads || inputs.mode !== mode) {
+    setSnapshot({ view: updateView(view, leads, mode), leads, mode });
+  }
+
+  useEffect(() => {
+    if (touchPhase !== 'released') {
+      return undefined;
+    }
+    const timer = setTimeout(() => setTouchPhase('idle'), IDLE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [touchPhase]);
+
+  const handleTouchStart = () => setTouchPhase('down');
+  const handleTouchEnd = () => setTouchPhase('released');
+
+  return {
+    rows: view.rows,
+    heldCount: view.heldCount,
+    skipIdleDelay: () => setTouchPhase('idle'),
+    listProps: {
+      onTouchStart: handleTouchStart,
+      onTouchEnd: handleTouchEnd,
+      // A native scroll cancels the touch and reports its own start and end.
+      onTouchCancel: handleTouchEnd,
+      onScrollBeginDrag: handleTouchStart,
+      onScrollEndDrag: handleTouchEnd,
+      onScroll: ({ nativeEvent }) =>
+        setIsScrolled(nativeEvent.contentOffset.y > TOP_OFFSET_TOLERANCE),
+      // At the top, anchoring the first row would put arrivals above the viewport.
+      maintainVisibleContentPosition: { disabled: !isScrolled },
+    },
+  };
+}
