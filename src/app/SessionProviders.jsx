@@ -5,6 +5,7 @@ import { useEffect, useState } from 'react';
 
 import { createPersistOptions } from '../api/cachePersistence';
 import { createQueryClient } from '../api/queryClient';
+import { ReplyStoreProvider } from '../features/inbox/ReplyStoreProvider';
 import { StoriesProvider } from '../features/stories/StoriesProvider';
 import { RealtimeProvider } from '../realtime/RealtimeProvider';
 import { useSessionStore } from '../stores/session';
@@ -36,7 +37,9 @@ export function SessionProviders({ userId, children }) {
       <RestoredCacheGate>
         <RealtimeProvider>
           <StoriesProvider>
-            <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+            <ReplyStoreProvider userId={userId}>
+              <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+            </ReplyStoreProvider>
           </StoriesProvider>
         </RealtimeProvider>
       </RestoredCacheGate>

@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 
 import { useTheme } from '../design-system';
+import { PushBanner } from '../features/inbox/components/PushBanner';
 import { ROUTES } from './routes';
 import { STACK_SCREENS, TAB_SCREENS } from './screens';
 import { TabBar } from './TabBar';
@@ -43,6 +44,7 @@ export function RootStack() {
           <Stack.Screen key={screen.name} {...screen} />
         ))}
       </Stack.Navigator>
+      <PushBanner />
     </NavigationContainer>
   );
 }

@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import { useIsOnline } from '../../../api/connectivity';
+import { useNow } from '../../../api/serverClock';
+import { Chip, MIN_TOUCH_TARGET, spacing } from '../../../design-system';
+import { ROUTES } from '../../../navigation/routes';
+import { getContactDisplayName } from '../../../utils/names';
+import { useConversationActions, useNextAwaitingConversation } from '../hooks/conversations';
+import { isAwaitingReply } from '../replyWindow';
+import { CountdownBadge } from './CountdownBadge';
+
+/** The countdown, with "No reply needed" or, once answered, the next waiting conversation. */
+export function QueueBar({ conversation }) {
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const isAwaiting = isAwaitingReply(conversation, useNow());
+  const nextConversation = useNextAwaitingConversation(conversation.id);
+  const { markNoReplyNeeded } = useConversationActions();
+
+  return (
+    <View style={styles.bar}>
+      <CountdownBadge lastInboundAt={conversation.lastInboundAt} suffix="left to reply" />
+      {isAwaiting && (
+        <Chip
+          icon="check"
+          label="No reply needed"
+          disabled={!isOnline}
+          onPress={() => markNoReplyNeeded(conversation)}
+        />
+      )}
+      {!isAwaiting && nextConversation && (
+        <Chip
+          tone="accent"
+          label={`Next: ${getContactDisplayName(nextConversation.contact)}`}
+          trailingIcon="arrow-right"
+          onPress={() =>
+            navigation.replace(ROUTES.CONVERSATION, { conversationId: nextConversation.id })
+          }
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    minHeight: MIN_TOUCH_TARGET,
+    paddingHorizontal: spacing.gutter,
+  },
+});
