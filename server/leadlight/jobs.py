@@ -51,6 +51,7 @@ def configure_celery(app: Flask, settings: Settings) -> None:
         task_ignore_result=True,
         task_publish_retry=False,
         worker_enable_remote_control=False,
+        worker_prefetch_multiplier=1,
     )
 
 

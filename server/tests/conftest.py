@@ -16,9 +16,10 @@ from leadlight.database import db
 from leadlight.extensions import limiter, socketio
 from leadlight.integrations.container import create_integrations
 from leadlight.jobs import AppContextTask
-from tests.factories.accounts import UserFactory, WorkspaceFactory
+from tests.factories.accounts import SocialConnectionFactory, UserFactory, WorkspaceFactory
 from tests.support.api_client import ApiClient, create_client
 from tests.support.fakes import RecordingMailer, TaskQueue
+from tests.support.instagram import FakeInstagram
 from tests.support.sockets import RecordedEvent
 
 
@@ -124,3 +125,12 @@ def other_client(app):
 @pytest.fixture
 def anonymous_client(app):
     return app.test_client()
+
+
+@pytest.fixture
+def instagram(workspace, anonymous_client, task_queue, replace_integrations):
+    """Connects `workspace` to a fake Instagram, which posts webhooks and receives sends."""
+    connection = SocialConnectionFactory(workspace_id=workspace.id)
+    fake_instagram = FakeInstagram(connection, anonymous_client, task_queue)
+    replace_integrations(instagram=fake_instagram)
+    return fake_instagram
