@@ -342,6 +342,39 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("workspace_id", name=op.f("pk_shop_connections")),
     )
     op.create_table(
+        "single_use_tokens",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("secret_hash", sa.LargeBinary(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum(
+                "invitation",
+                "password_reset",
+                "recovery",
+                "oauth_state",
+                name="tokenpurpose",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=True),
+        sa.Column("challenge", sa.LargeBinary(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_single_use_tokens_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_single_use_tokens")),
+        sa.UniqueConstraint("secret_hash", name=op.f("uq_single_use_tokens_secret_hash")),
+    )
+    op.create_index(
+        op.f("ix_single_use_tokens_email"), "single_use_tokens", ["email"], unique=False
+    )
+    op.create_table(
         "social_connections",
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
         sa.Column("account_id", sa.Text(), nullable=False),
@@ -363,6 +396,7 @@ def upgrade() -> None:
         ),
         sa.Column("last_event_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("last_synced_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("backfill_due_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["workspace_id"],
@@ -1095,6 +1129,8 @@ def downgrade() -> None:
     op.drop_table("stories")
     op.drop_table("stages")
     op.drop_table("social_connections")
+    op.drop_index(op.f("ix_single_use_tokens_email"), table_name="single_use_tokens")
+    op.drop_table("single_use_tokens")
     op.drop_table("shop_connections")
     op.drop_index(op.f("ix_saved_replies_workspace_id_created_at_id"), table_name="saved_replies")
     op.drop_table("saved_replies")
