@@ -18,13 +18,13 @@ const SHORT_HEADLINE_LENGTH = 32;
 /** Every block has a highlight, so that it is legible over any photo. */
 function createTextPayloads({ headline, body, callToAction }) {
   return [
-    balanceLines({
+    {
       text: headline,
       fontIndex: getFontIndex('Elegant'),
       fontSize: headline.length <= SHORT_HEADLINE_LENGTH ? 96 : 76,
       color: WHITE,
       highlight: 'solid',
-    }),
+    },
     {
       text: body,
       fontIndex: getFontIndex('Modern'),
@@ -39,7 +39,9 @@ function createTextPayloads({ headline, body, callToAction }) {
       color: BUTTER,
       highlight: 'solid',
     },
-  ].filter((payload) => payload.text);
+  ]
+    .filter((payload) => payload.text)
+    .map(balanceLines);
 }
 
 function getStackTop(textPosition, stackHeight) {

@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton, Screen } from '../../../design-system';
+import { Screen } from '../../../design-system';
 import { WriteWithAiSheet } from '../ai/WriteWithAiSheet';
 import { createTextLayer } from '../document/factories';
 import { findLayer } from '../document/operations';
@@ -17,13 +17,13 @@ import { BottomPanel, StoryPanel, SwatchPanel } from './controls/BottomPanel';
 import { CanvasHint, LayerToolbar, SyncStatusPill } from './controls/CanvasPills';
 import { FrameStrip } from './controls/FrameStrip';
 import { PenWidthSlider } from './controls/PenWidthSlider';
-import { DoneButton, ToolButtons, TopBar } from './controls/TopBar';
+import { TopBar } from './controls/TopBar';
 import { editorColors } from './editorColors';
 import { FrameMenuSheet } from './FrameMenuSheet';
 import { useGestureFeedback } from './gestures/useGestureFeedback';
 import { PhotoAccessSheet } from './photoAccess';
 import { StickerSheet } from './StickerSheet';
-import { TextTool } from './TextTool';
+import { TextTool, TextToolScrim } from './TextTool';
 import { useEditorTool } from './useEditorTool';
 import { useFrameActions } from './useFrameActions';
 import { useFrameHistory } from './useFrameHistory';
@@ -44,7 +44,7 @@ export function StoryEditor({ story, syncStatus, remoteUpdateCount, saveFrames, 
   const history = useFrameHistory({ frames, saveFrames, remoteUpdateCount });
   const frameActions = useFrameActions(frames, history);
   const layerActions = useLayerActions(history.editFrames, selectLayer);
-  const { tool, openTool, openTextTool, closeTool } = useEditorTool();
+  const { tool, openTool, openTextTool, setTextLayer, closeTool } = useEditorTool();
   const storyExport = useStoryExport(story);
   const { importPhotos, isImporting } = usePhotoImport({
     onImport: layerActions.addPhotos,
@@ -76,6 +76,7 @@ export function StoryEditor({ story, syncStatus, remoteUpdateCount, saveFrames, 
   }
 
   function saveText(layer) {
+    setTextLayer(layer);
     layerActions.saveText(layer, tool.sessionId);
     selectLayer(layer.id);
   }
@@ -97,24 +98,16 @@ export function StoryEditor({ story, syncStatus, remoteUpdateCount, saveFrames, 
     { icon: 'palette-outline', label: 'Change background', onPress: () => openTool('background') },
   ];
 
-  const overlay = tool?.name !== 'text' && (
+  const overlay = canvasWidth > 0 && tool?.name !== 'text' && (
     <>
-      <TopBar canvasWidth={canvasWidth} feedback={feedback}>
-        {tool ? (
-          <DoneButton onPress={closeTool} />
-        ) : (
-          <>
-            <IconButton
-              variant="overlay"
-              icon="chevron-left"
-              iconSize={28}
-              label="Back"
-              onPress={onBack}
-            />
-            <ToolButtons tools={tools} />
-          </>
-        )}
-      </TopBar>
+      <TopBar
+        canvasWidth={canvasWidth}
+        feedback={feedback}
+        tools={tools}
+        isToolOpen={tool !== null}
+        onBack={onBack}
+        onDone={closeTool}
+      />
       {tool?.name === 'pen' && <PenWidthSlider pen={pen} feedback={feedback} onChange={setPen} />}
       {!tool && <CanvasHint frame={frame} isImporting={isImporting} />}
       {selectedLayer ? (
@@ -134,7 +127,7 @@ export function StoryEditor({ story, syncStatus, remoteUpdateCount, saveFrames, 
     <View style={styles.editor}>
       <ExportStage request={storyExport.captureRequest} />
       <Screen style={styles.screen} aria-hidden={tool?.name === 'text'}>
-        <CanvasStage overlay={canvasWidth > 0 && overlay} onCanvasWidthChange={setCanvasWidth}>
+        <CanvasStage overlay={overlay} onCanvasWidthChange={setCanvasWidth}>
           {canvasWidth > 0 && (
             <LayerCanvas
               key={frame.id}
@@ -157,6 +150,7 @@ export function StoryEditor({ story, syncStatus, remoteUpdateCount, saveFrames, 
               onStroke={(stroke) => layerActions.addStroke(tool.sessionId, stroke)}
             />
           )}
+          {tool?.name === 'text' && <TextToolScrim payload={tool.layer.payload} />}
         </CanvasStage>
 
         <BottomPanel>

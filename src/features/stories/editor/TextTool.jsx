@@ -1,11 +1,10 @@
-import { useState } from 'react';
 import { Pressable, ScrollView, StyleSheet, Text, TextInput, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../../../design-system';
 import { CANVAS_WIDTH, MAX_FONT_SIZE, MAX_TEXT_LENGTH, MIN_FONT_SIZE } from '../document/format';
-import { INK_COLORS } from '../renderer/palette';
+import { INK_COLORS, isLightColor } from '../renderer/palette';
 import { FLEX_ALIGNMENTS, getTextStyles, MAX_TEXT_WIDTH } from '../renderer/textStyle';
 import { FontChips } from './controls/FontChips';
 import { SizeSlider } from './controls/SizeSlider';
@@ -14,6 +13,7 @@ import { DoneButton, ToolButtons } from './controls/TopBar';
 import { editorColors } from './editorColors';
 
 const PLACEHOLDER = 'Type here';
+const PLACEHOLDER_ALPHA = 'A0';
 
 const ALIGNMENTS = {
   center: { label: 'centre', icon: 'format-align-center', next: 'left' },
@@ -49,7 +49,7 @@ function StyledTextInput({ payload, unitSize, onChangeText }) {
         value={payload.text}
         maxLength={MAX_TEXT_LENGTH}
         placeholder={PLACEHOLDER}
-        placeholderTextColor={editorColors.placeholder}
+        placeholderTextColor={`${payload.color}${PLACEHOLDER_ALPHA}`}
         allowFontScaling={false}
         scrollEnabled={false}
         keyboardAppearance="dark"
@@ -61,17 +61,23 @@ function StyledTextInput({ payload, unitSize, onChangeText }) {
   );
 }
 
+/** Covers the canvas with the shade against which the edited text is legible. */
+export function TextToolScrim({ payload }) {
+  const isDarkText = payload.highlight === 'none' && !isLightColor(payload.color);
+  return (
+    <View style={[StyleSheet.absoluteFill, isDarkText ? styles.lightScrim : styles.darkScrim]} />
+  );
+}
+
 /** Edits a text `layer` over the dimmed canvas, calling `onChange(layer)` on each change. */
 export function TextTool({ layer, canvasWidth, onChange, onDone }) {
   const insets = useSafeAreaInsets();
-  const [payload, setPayload] = useState(layer.payload);
+  const { payload } = layer;
   const alignment = ALIGNMENTS[payload.alignment];
   const highlight = HIGHLIGHTS[payload.highlight];
 
   function changePayload(change) {
-    const newPayload = { ...payload, ...change };
-    setPayload(newPayload);
-    onChange({ ...layer, payload: newPayload });
+    onChange({ ...layer, payload: { ...payload, ...change } });
   }
 
   const tools = [
@@ -88,7 +94,7 @@ export function TextTool({ layer, canvasWidth, onChange, onDone }) {
   ];
 
   return (
-    <View aria-modal style={[StyleSheet.absoluteFill, styles.scrim]}>
+    <View aria-modal style={StyleSheet.absoluteFill}>
       <KeyboardAvoidingView
         automaticOffset
         behavior="padding"
@@ -139,7 +145,8 @@ export function TextTool({ layer, canvasWidth, onChange, onDone }) {
 }
 
 const styles = StyleSheet.create({
-  scrim: { backgroundColor: editorColors.textToolScrim },
+  darkScrim: { backgroundColor: editorColors.darkScrim },
+  lightScrim: { backgroundColor: editorColors.lightScrim },
   fill: { flex: 1 },
   header: { flexDirection: 'row', paddingTop: spacing.sm, paddingHorizontal: spacing.xxl },
   inputArea: { flex: 1, justifyContent: 'center' },

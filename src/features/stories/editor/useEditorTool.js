@@ -14,6 +14,7 @@ export function useEditorTool() {
     () => ({
       openTool: (name) => setTool({ name, sessionId: uuid.v4() }),
       openTextTool: (layer) => setTool({ name: 'text', sessionId: uuid.v4(), layer }),
+      setTextLayer: (layer) => setTool((currentTool) => currentTool && { ...currentTool, layer }),
       closeTool: () => setTool(null),
     }),
     [],

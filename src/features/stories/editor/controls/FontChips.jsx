@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
     minHeight: 36,
     justifyContent: 'center',
     borderRadius: radii.control,
-    backgroundColor: editorColors.translucentFill,
+    backgroundColor: editorColors.chipFill,
   },
   selectedChip: { backgroundColor: editorColors.foreground },
   label: {

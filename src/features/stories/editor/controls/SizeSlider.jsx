@@ -59,7 +59,7 @@ export function SizeSlider({ label, value, minimum, maximum, onChange }) {
           <Path
             d={TRACK_PATH}
             fill={editorColors.sliderTrack}
-            stroke={editorColors.outlineShadow}
+            stroke={editorColors.sliderOutline}
           />
         </Svg>
         <View style={[styles.thumb, { top: thumbTop, boxShadow: shadows.raised }]} />
@@ -79,6 +79,8 @@ const styles = StyleSheet.create({
     position: 'absolute',
     width: THUMB_SIZE,
     height: THUMB_SIZE,
+    borderWidth: 1,
+    borderColor: editorColors.sliderOutline,
     borderRadius: radii.full,
     backgroundColor: editorColors.foreground,
   },

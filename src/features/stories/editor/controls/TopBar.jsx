@@ -6,13 +6,26 @@ import { FadingControls } from './FadingControls';
 /** Fits the back button and five tools. */
 const MIN_BAR_WIDTH = 312;
 
-export function TopBar({ canvasWidth, feedback, children }) {
+export function TopBar({ canvasWidth, feedback, tools, isToolOpen, onBack, onDone }) {
   return (
     <FadingControls
       feedback={feedback}
       style={[styles.bar, { width: Math.max(canvasWidth, MIN_BAR_WIDTH) }]}
     >
-      {children}
+      {isToolOpen ? (
+        <DoneButton onPress={onDone} />
+      ) : (
+        <>
+          <IconButton
+            variant="overlay"
+            icon="chevron-left"
+            iconSize={28}
+            label="Back"
+            onPress={onBack}
+          />
+          <ToolButtons tools={tools} />
+        </>
+      )}
     </FadingControls>
   );
 }
@@ -30,7 +43,7 @@ export function ToolButtons({ tools }) {
 
 export function DoneButton({ onPress }) {
   return (
-    <Button label="Done" variant="inverse" size="small" style={styles.done} onPress={onPress} />
+    <Button label="Done" variant="secondary" size="small" style={styles.done} onPress={onPress} />
   );
 }
 
