@@ -138,6 +138,13 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_contacts_workspace_id_id"),
+        "contacts",
+        ["workspace_id", "id"],
+        unique=False,
+        postgresql_where=sa.text("email IS NOT NULL"),
+    )
+    op.create_index(
         op.f("ix_contacts_workspace_id_last_event_at_id"),
         "contacts",
         ["workspace_id", "last_event_at", "id"],
@@ -676,7 +683,14 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_leads")),
-        sa.UniqueConstraint("contact_id", name=op.f("uq_leads_contact_id")),
+        postgresql_with={"autovacuum_vacuum_scale_factor": 0.002},
+    )
+    op.create_index(
+        op.f("ix_leads_contact_id"),
+        "leads",
+        ["contact_id"],
+        unique=True,
+        postgresql_include=["stage_id", "source"],
     )
     op.create_index(op.f("ix_leads_stage_id_source"), "leads", ["stage_id", "source"], unique=False)
     op.create_index(
@@ -690,6 +704,7 @@ def upgrade() -> None:
         "leads",
         ["workspace_id", "created_at"],
         unique=False,
+        postgresql_include=["contact_id", "source", "keyword"],
     )
     op.create_index(
         op.f("ix_leads_workspace_id_stage_changed_at_id"),
@@ -1098,9 +1113,16 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_notes_contact_id_created_at_id"), table_name="notes")
     op.drop_table("notes")
     op.drop_index(op.f("ix_leads_workspace_id_stage_changed_at_id"), table_name="leads")
-    op.drop_index(op.f("ix_leads_workspace_id_created_at"), table_name="leads")
+    op.drop_index(
+        op.f("ix_leads_workspace_id_created_at"),
+        table_name="leads",
+        postgresql_include=["contact_id", "source", "keyword"],
+    )
     op.drop_index(op.f("ix_leads_stage_id_stage_changed_at_id"), table_name="leads")
     op.drop_index(op.f("ix_leads_stage_id_source"), table_name="leads")
+    op.drop_index(
+        op.f("ix_leads_contact_id"), table_name="leads", postgresql_include=["stage_id", "source"]
+    )
     op.drop_table("leads")
     op.drop_index(
         op.f("ix_conversations_profile_due_at"),
@@ -1148,6 +1170,11 @@ def downgrade() -> None:
     )
     op.drop_table("deliveries")
     op.drop_index(op.f("ix_contacts_workspace_id_last_event_at_id"), table_name="contacts")
+    op.drop_index(
+        op.f("ix_contacts_workspace_id_id"),
+        table_name="contacts",
+        postgresql_where=sa.text("email IS NOT NULL"),
+    )
     op.drop_index(op.f("ix_contacts_workspace_id_handle"), table_name="contacts")
     op.drop_index(
         op.f("ix_contacts_search_text"),
