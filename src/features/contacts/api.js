@@ -31,11 +31,6 @@ export function fetchTimeline(contactId, params, signal) {
   return apiClient.get(`/contacts/${contactId}/timeline`, { params, signal });
 }
 
-/** @returns {Promise<Schemas['TagPage']>} */
-export function fetchTags(params, signal) {
-  return apiClient.get('/tags', { params, signal });
-}
-
 /** @returns {Promise<Schemas['ContactResponse']>} */
 export function addTag(contactId, name) {
   return apiClient.post(`/contacts/${contactId}/tags`, { name });

@@ -71,11 +71,12 @@ function MergeConfirmation({ contact, emailHolder, name, onMerged, onClose }) {
   );
 }
 
-function MergeRefusal({ emailHolder, onClose }) {
+function MergeRefusal({ emailHolder, onLeave, onClose }) {
   const navigation = useNavigation();
 
   function handleViewHolder() {
     onClose();
+    onLeave?.();
     navigation.navigate(ROUTES.CONTACT, { contactId: emailHolder.id }, { pop: true });
   }
 
@@ -98,6 +99,7 @@ function MergeRefusal({ emailHolder, onClose }) {
 /**
  * Offers to merge `contact` with `emailHolder`, and is closed while that is null. `name`, if given,
  * is saved too. `onMerged(contact)` receives the remaining contact, which may be either one.
+ * `onLeave()` is called before the holder's screen opens.
  */
 export function MergeSheet(props) {
   const { contact, emailHolder } = props;

@@ -1,0 +1,110 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+
+import { QueryStates } from '../../../components/QueryStates';
+import { BackHeader, EmptyState, Screen } from '../../../design-system';
+import { ROUTES } from '../../../navigation/routes';
+import { ClaimedEmailNotice } from '../components/ClaimedEmailNotice';
+import { ContactHeader } from '../components/ContactHeader';
+import { ContactNotes } from '../components/ContactNotes';
+import { ContactProfile } from '../components/ContactProfile';
+import { ContactSkeleton } from '../components/ContactSkeleton';
+import { ContactStats } from '../components/ContactStats';
+import { ContactTags } from '../components/ContactTags';
+import { ContactTimeline } from '../components/ContactTimeline';
+import { EditContactSheet } from '../components/EditContactSheet';
+import { NoteSheet } from '../components/NoteSheet';
+import { useIsRemovingContact } from '../contactMutations';
+import { useContact } from '../hooks';
+import { useNotes } from '../noteHooks';
+
+// The scroll offset at which the profile's name has left the viewport.
+const TITLE_SCROLL_OFFSET = 40;
+
+function Contact({ contact, notes, onOpenNote, onRefresh }) {
+  const navigation = useNavigation();
+  const [isEditing, setIsEditing] = useState(false);
+  const [isTitleVisible, setIsTitleVisible] = useState(false);
+  const { conversationId } = contact;
+
+  const openConversation = useCallback(
+    () => navigation.navigate(ROUTES.CONVERSATION, { conversationId }, { pop: true }),
+    [navigation, conversationId],
+  );
+  const onOpenConversation = conversationId ? openConversation : undefined;
+  const showRemainingContact = ({ id }) => navigation.setParams({ contactId: id });
+
+  return (
+    <>
+      <ContactHeader
+        contact={contact}
+        isTitleVisible={isTitleVisible}
+        onEdit={() => setIsEditing(true)}
+        onOpenConversation={onOpenConversation}
+      />
+      <ContactTimeline
+        contactId={contact.id}
+        onOpenConversation={onOpenConversation}
+        onScroll={(offset) => setIsTitleVisible(offset > TITLE_SCROLL_OFFSET)}
+        onRefresh={onRefresh}
+      >
+        <ContactProfile contact={contact} onEdit={() => setIsEditing(true)} />
+        <ClaimedEmailNotice contact={contact} onMerged={showRemainingContact} />
+        <ContactStats contact={contact} />
+        <ContactTags contact={contact} />
+        <ContactNotes list={notes} onOpenNote={onOpenNote} />
+      </ContactTimeline>
+      {isEditing && (
+        <EditContactSheet
+          contact={contact}
+          onMerged={showRemainingContact}
+          onClose={() => setIsEditing(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export function ContactScreen({ navigation, route }) {
+  const { contactId } = route.params;
+  const query = useContact(contactId);
+  const notes = useNotes(contactId);
+  const isRemoving = useIsRemovingContact(contactId);
+  const [openNote, setOpenNote] = useState(null);
+
+  const missingContactState = (
+    <EmptyState
+      illustration="leads"
+      title="Contact not found"
+      message="This contact was deleted or merged with another one."
+      actionLabel="Go back"
+      onAction={navigation.goBack}
+    />
+  );
+
+  return (
+    <Screen>
+      {!query.data && <BackHeader onBack={navigation.goBack} />}
+      <QueryStates
+        query={query}
+        skeleton={<ContactSkeleton />}
+        errorTitle="Couldn't load this contact"
+        empty={isRemoving ? <ContactSkeleton /> : missingContactState}
+      >
+        {(contact) => (
+          <Contact
+            key={contact.id}
+            contact={contact}
+            notes={notes}
+            onOpenNote={setOpenNote}
+            onRefresh={() => Promise.all([query.refetch(), notes.refetch()])}
+          />
+        )}
+      </QueryStates>
+      {/* Outside `Contact`, so that typed text survives a teammate's deletion of the contact. */}
+      {openNote && (
+        <NoteSheet contactId={contactId} note={openNote} onClose={() => setOpenNote(null)} />
+      )}
+    </Screen>
+  );
+}
