@@ -10,7 +10,7 @@ from dev.demo.journey import DemoWorkspace, Journey
 from leadlight.clock import get_current_time
 from leadlight.text import fold_text
 
-LEAD_COUNT = 380
+LEAD_COUNT = 520
 # Longer than any journey, so that no event lies in the future.
 JOURNEY_HOURS = 9
 ARCHIVE_AGE = timedelta(days=12)
@@ -73,6 +73,9 @@ def add_generated_journeys(workspace: DemoWorkspace) -> None:
             _comment_keyword(journey, email, random)
         else:
             _ask_question(journey, random)
+            if random.random() < 0.25:
+                journey.contact.email = email
+                journey.wait(minutes=30).visit(random.choice(PATHS)).move_to("Bought")
         journey.add_tags(*random.sample(TAGS, random.choices((0, 1, 2), (6, 3, 1))[0]))
         if journey.conversation is not None and age > ARCHIVE_AGE:
             journey.conversation.archived = random.random() < 0.6
@@ -83,7 +86,7 @@ def _keep_letters(name: str) -> str:
 
 
 def _choose_age(random: Random) -> timedelta:
-    first_day, last_day = random.choices([(0, 7), (16, 23), (7, 170)], (3, 2, 5))[0]
+    first_day, last_day = random.choices([(0, 7), (16, 23), (7, 30), (30, 170)], (2, 2, 2, 4))[0]
     return timedelta(days=random.uniform(first_day, last_day), hours=JOURNEY_HOURS)
 
 
@@ -99,12 +102,12 @@ def _continue_to_purchase(journey: Journey, random: Random) -> None:
     if random.random() < 0.34:
         return
     journey.wait(minutes=random.uniform(5, 120)).open_freebie()
-    if random.random() < 0.36:
+    if random.random() < 0.3:
         return
     journey.wait(minutes=random.uniform(10, 120)).visit(random.choice(PATHS))
     if journey.conversation is not None and random.random() < 0.5:
         _ask_question(journey.wait(minutes=5), random)
-    journey.move_to(random.choices(("Hot", "Bought"), (3, 7))[0])
+    journey.move_to(random.choices(("Hot", "Bought"), (2, 8))[0])
 
 
 def _ask_question(journey: Journey, random: Random) -> None:

@@ -19,7 +19,7 @@ from leadlight.sales.models import FunnelDay, Order, OrderDelivery, Product
 
 DAY_COUNT = 180
 LAUNCH_DAYS_AGO = 21
-ORDERS_PER_DAY = 8.6
+ORDERS_PER_DAY = 3.4
 WEEKDAY_FACTORS = (0.9, 0.8, 0.85, 0.9, 1.0, 1.25, 1.3)
 LAUNCH_FACTORS = (2.9, 2.3, 1.8, 1.5, 1.4, 1.9, 1.2)
 
@@ -45,10 +45,10 @@ class DemoProduct:
 
 
 PRODUCTS = (
-    DemoProduct("sourdough-course", "Sourdough Course", 8900, 36, 26),
+    DemoProduct("sourdough-course", "Sourdough Course", 14900, 44, 26),
     DemoProduct("starter-rescue-kit", "Starter Rescue Kit", 1900, 34, 11),
     DemoProduct("weekend-bakes", "Weekend Bakes Recipe Book", 2900, 24, 16),
-    DemoProduct("micro-bakery-workshop", "Micro-Bakery Workshop", 14900, 6, 48),
+    DemoProduct("micro-bakery-workshop", "Micro-Bakery Workshop", 29000, 6, 48),
 )
 
 

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, UniqueConstraint, event
+from sqlalchemy import ForeignKey, Index, UniqueConstraint, event, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from leadlight.database import ContactId, CreatedAt, Model, PrimaryKey, WorkspaceId
@@ -28,6 +28,7 @@ class Contact(Model):
         UniqueConstraint("workspace_id", "email"),
         Index(None, "workspace_id", "last_event_at", "id"),
         Index(None, "workspace_id", "handle"),
+        Index(None, "workspace_id", "id", postgresql_where=text("email IS NOT NULL")),
         Index(
             None,
             "search_text",

@@ -49,12 +49,20 @@ class Lead(Model):
         Index(None, "stage_id", "stage_changed_at", "id"),
         Index(None, "workspace_id", "stage_changed_at", "id"),
         Index(None, "stage_id", "source"),
-        Index(None, "workspace_id", "created_at"),
+        Index(
+            None,
+            "workspace_id",
+            "created_at",
+            postgresql_include=["contact_id", "source", "keyword"],
+        ),
+        Index(None, "contact_id", unique=True, postgresql_include=["stage_id", "source"]),
+        # Stage counts are index-only scans, which are fast only on recently vacuumed pages.
+        {"postgresql_with": {"autovacuum_vacuum_scale_factor": 0.002}},
     )
 
     id: Mapped[PrimaryKey]
     workspace_id: Mapped[WorkspaceId]
-    contact_id: Mapped[ContactId] = mapped_column(unique=True)
+    contact_id: Mapped[ContactId]
     stage_id: Mapped[UUID] = mapped_column(ForeignKey("stages.id"))
     source: Mapped[LeadSource]
     keyword: Mapped[str | None]

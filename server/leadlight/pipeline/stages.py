@@ -37,8 +37,15 @@ def create_system_stages(workspace_id: UUID) -> None:
 
 
 def list_stages(caller: Caller, lead_filter: LeadFilter | None = None) -> StagePage:
-    conditions = build_lead_conditions(caller.workspace_id, lead_filter or LeadFilter())
-    lead_count = select(func.count()).where(Lead.stage_id == Stage.id, *conditions)
+    lead_filter = lead_filter or LeadFilter()
+    # The tag join runs once for all stages. Without one, each stage counts its own index range.
+    leads = (
+        select(Lead.stage_id)
+        .where(*build_lead_conditions(caller.workspace_id, lead_filter))
+        .cte()
+        .prefix_with("MATERIALIZED" if lead_filter.tag else "NOT MATERIALIZED")
+    )
+    lead_count = select(func.count()).where(leads.c.stage_id == Stage.id)
     rows = fetch_rows(
         select(
             Stage.id,

@@ -6,22 +6,24 @@ from uuid import UUID
 
 from sqlalchemy import and_, func, select
 
+from leadlight.caller import Caller
 from leadlight.contacts.models import Contact
 from leadlight.pagination import fetch_rows
 from leadlight.pipeline.models import Lead
 from leadlight.sales.models import Order
-from leadlight.sales.period import Period
-from leadlight.sales.schemas import Attribution, KeywordAttribution, SourceAttribution
+from leadlight.sales.period import Period, build_period
+from leadlight.sales.schemas import Attribution, AttributionResponse, PeriodName
 
 
-def get_attribution(
-    workspace_id: UUID, period: Period
-) -> tuple[list[SourceAttribution], list[KeywordAttribution]]:
-    """Income counts for a lead's source even if the lead was created before `period`."""
-    rows = [*_count_new_leads(workspace_id, period), *_sum_buyers(workspace_id, period)]
-    return (
-        [SourceAttribution.model_validate(group) for group in _group_rows(rows, "source")],
-        [KeywordAttribution.model_validate(group) for group in _group_rows(rows, "keyword")],
+def get_attribution(caller: Caller, period_name: PeriodName) -> AttributionResponse:
+    """Income counts for a lead's source even if the lead was created before the period."""
+    period = build_period(period_name, caller.time_zone)
+    buyer_rows = _sum_buyers(caller.workspace_id, period)
+    rows = _count_new_leads(caller.workspace_id, period) + buyer_rows
+    return AttributionResponse(
+        net_minor=sum(row["net_minor"] for row in buyer_rows),
+        sources=_group_rows(rows, "source"),
+        keywords=_group_rows(rows, "keyword"),
     )
 
 

@@ -8,7 +8,6 @@ from leadlight.caller import Caller
 from leadlight.comparison import compute_change_ratio
 from leadlight.database import db
 from leadlight.pagination import fetch_rows
-from leadlight.sales.attribution import get_attribution
 from leadlight.sales.funnel import get_funnel
 from leadlight.sales.models import Order, Product
 from leadlight.sales.period import Period, build_period
@@ -38,7 +37,6 @@ def get_income(caller: Caller, period_name: PeriodName) -> IncomeResponse:
     period = build_period(period_name, caller.time_zone)
     net_income = get_net_income(caller.workspace_id, period)
     products = _list_product_income(caller.workspace_id, period)
-    sources, keywords = get_attribution(caller.workspace_id, period)
     totals = {
         field: sum(getattr(product, field) for product in products)
         for field in OrderTotals.model_fields
@@ -47,8 +45,6 @@ def get_income(caller: Caller, period_name: PeriodName) -> IncomeResponse:
         **(totals | dict(net_income)),
         products=products,
         funnel=get_funnel(caller.workspace_id, period, products),
-        sources=sources,
-        keywords=keywords,
     )
 
 

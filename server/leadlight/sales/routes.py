@@ -1,6 +1,12 @@
 from leadlight.accounts.authentication import create_authenticated_blueprint, get_caller
-from leadlight.sales import income, order_list
-from leadlight.sales.schemas import IncomeQuery, IncomeResponse, OrderPage, OrderQuery
+from leadlight.sales import attribution, income, order_list
+from leadlight.sales.schemas import (
+    AttributionResponse,
+    IncomeQuery,
+    IncomeResponse,
+    OrderPage,
+    OrderQuery,
+)
 
 blueprint = create_authenticated_blueprint("sales")
 
@@ -10,6 +16,13 @@ blueprint = create_authenticated_blueprint("sales")
 @blueprint.output(IncomeResponse)
 def get_income(query: IncomeQuery) -> IncomeResponse:
     return income.get_income(get_caller(), query.period)
+
+
+@blueprint.get("/income/attribution")
+@blueprint.input(IncomeQuery, location="query", arg_name="query")
+@blueprint.output(AttributionResponse)
+def get_attribution(query: IncomeQuery) -> AttributionResponse:
+    return attribution.get_attribution(get_caller(), query.period)
 
 
 @blueprint.get("/orders")

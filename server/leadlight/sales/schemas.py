@@ -81,6 +81,10 @@ class KeywordAttribution(Attribution):
 class IncomeResponse(NetIncome, OrderTotals):
     products: list[ProductIncome] = Field(description="Those with orders; highest net first.")
     funnel: OverallFunnel
+
+
+class AttributionResponse(ResponseSchema):
+    net_minor: int
     sources: list[SourceAttribution] = Field(description="Highest net first; null last.")
     keywords: list[KeywordAttribution] = Field(description="Highest net first; null last.")
 

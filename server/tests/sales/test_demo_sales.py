@@ -14,7 +14,7 @@ def test_demo_has_income_on_every_day(client, workspace):
     income = client.get("/income?period=30d").json
 
     assert all(day["netMinor"] != 0 for day in income["days"])
-    assert 1_200_000 < income["netMinor"] < 1_800_000
+    assert 800_000 < income["netMinor"] < 1_300_000
 
 
 def test_demo_buyer_agrees_with_orders(workspace):

@@ -61,13 +61,19 @@ def test_every_breakdown_sums_to_same_net(app, orders, period, time_zone, hours_
         create_orders(workspace, now, orders)
 
         income = client.get(f"/income?period={period}").json
+        attribution = client.get(f"/income/attribution?period={period}").json
         listed_orders = client.get(f"/orders?period={period}").json["items"]
         week_income = client.get("/income?period=week").json
         home_income = client.get("/home").json["income"]
 
-    breakdowns = [income[name] for name in ("days", "products", "sources", "keywords")]
+    breakdowns = [
+        income["days"],
+        income["products"],
+        attribution["sources"],
+        attribution["keywords"],
+    ]
     sums = {sum(row["netMinor"] for row in rows) for rows in [*breakdowns, listed_orders]}
-    assert sums == {income["netMinor"]}
+    assert sums == {income["netMinor"]} == {attribution["netMinor"]}
     net_by_day = Counter()
     for order in listed_orders:
         net_by_day[order["paidOn"]] += order["netMinor"]

@@ -24,8 +24,8 @@ function describeCounts({ leadCount, emailCount, buyerCount }) {
 }
 
 /** Returns the rows of `grouping` that had activity, each with its `share` of the income earned. */
-export function listAttributionRows(income, grouping) {
-  const rows = income[grouping].filter(
+export function listAttributionRows(attribution, grouping) {
+  const rows = attribution[grouping].filter(
     (row) => row.leadCount || row.emailCount || row.buyerCount || row.netMinor,
   );
   const earnedMinor = rows.reduce((total, row) => total + Math.max(0, row.netMinor), 0);

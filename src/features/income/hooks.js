@@ -4,20 +4,28 @@ import { useQuery } from '@tanstack/react-query';
 import { createQueryKey } from '../../api/queryKeys';
 import { EMBEDDED_CONTACT } from '../../realtime/embeddedContact';
 import { useLiveList } from '../../realtime/useLiveList';
-import { fetchIncome, fetchOrders } from './api';
+import { fetchAttribution, fetchIncome, fetchOrders } from './api';
 
 const INVALIDATING_EVENTS = ['order.updated', 'workspace.updated'];
 
 /** Page views and new leads do not invalidate it, so a stale result refetches on focus. */
-export function useIncome(period) {
+function usePeriodQuery(name, fetchForPeriod, period) {
   const isFocused = useIsFocused();
 
   return useQuery({
-    queryKey: createQueryKey('income', period),
-    queryFn: ({ signal }) => fetchIncome(period, signal),
+    queryKey: createQueryKey(name, period),
+    queryFn: ({ signal }) => fetchForPeriod(period, signal),
     subscribed: isFocused,
     meta: { invalidateOn: INVALIDATING_EVENTS },
   });
+}
+
+export function useIncome(period) {
+  return usePeriodQuery('income', fetchIncome, period);
+}
+
+export function useAttribution(period) {
+  return usePeriodQuery('attribution', fetchAttribution, period);
 }
 
 export function useOrders({ period, productId, isNotDownloaded }) {

@@ -11,6 +11,17 @@ import {
 } from '../../support';
 import { buildAttribution, buildIncome, PRODUCT } from './builders';
 
+function mockAttribution(overrides) {
+  mockRoute('GET /income/attribution', {
+    netMinor: 8_500,
+    sources: [],
+    keywords: [],
+    ...overrides,
+  });
+}
+
+beforeEach(() => mockAttribution());
+
 async function renderIncome(income = buildIncome(), options = {}) {
   const requests = mockRoute('GET /income', income);
   const rendered = await renderScreen(InsightsScreen, options);
@@ -130,9 +141,10 @@ test('attributes income by keyword and shows the remainder', async () => {
     }),
     buildAttribution({ keyword: null, buyerCount: 1, netMinor: 2_500 }),
   ];
-  await renderIncome(buildIncome({ keywords }));
+  mockAttribution({ keywords });
+  await renderIncome();
 
-  fireEvent.press(screen.getByRole('tab', { name: 'By keyword' }));
+  fireEvent.press(await screen.findByRole('tab', { name: 'By keyword' }));
 
   expect(
     screen.getByLabelText('GUIDE: $60.00 net. 9 leads · 4 emails · 1 buyer'),
@@ -141,11 +153,13 @@ test('attributes income by keyword and shows the remainder', async () => {
 });
 
 test('shows the income of buyers who are not leads as unattributed', async () => {
-  const sources = [buildAttribution({ source: null, buyerCount: 1, netMinor: 8_500 })];
+  mockAttribution({
+    sources: [buildAttribution({ source: null, buyerCount: 1, netMinor: 8_500 })],
+  });
 
-  await renderIncome(buildIncome({ sources }));
+  await renderIncome();
 
-  expect(screen.getByLabelText('Unattributed: $85.00 net. 1 buyer')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Unattributed: $85.00 net. 1 buyer')).toBeOnTheScreen();
 });
 
 test('updates when an order arrives', async () => {

@@ -31,8 +31,6 @@ export function buildIncome(overrides) {
       paid: 1,
       products: [{ ...PRODUCT, pageViews: 80, checkoutsStarted: 4, paid: 1 }],
     },
-    sources: [],
-    keywords: [],
     ...overrides,
   };
 }

@@ -6,7 +6,6 @@ import {
   createThemedStyles,
   IconTile,
   ProgressBar,
-  SectionHeader,
   SegmentedControl,
   Text,
 } from '../../../design-system';
@@ -39,15 +38,14 @@ function AttributionRow({ label, icon, tone, counts, netMinor, share }) {
   );
 }
 
-export function AttributionCard({ income }) {
+export function AttributionCard({ attribution }) {
   const styles = useStyles();
   const workspace = useWorkspace();
   const [grouping, setGrouping] = useState(GROUPINGS[0].value);
-  const rows = listAttributionRows(income, grouping);
+  const rows = listAttributionRows(attribution, grouping);
 
   return (
     <>
-      <SectionHeader title="What earned it" />
       <SegmentedControl
         label="Group by"
         options={GROUPINGS}
@@ -67,7 +65,7 @@ export function AttributionCard({ income }) {
           <Text variant="name" style={styles.label}>
             Total
           </Text>
-          <Text variant="figureSmall">{formatMoney(income.netMinor, workspace)}</Text>
+          <Text variant="figureSmall">{formatMoney(attribution.netMinor, workspace)}</Text>
         </View>
       </Card>
     </>

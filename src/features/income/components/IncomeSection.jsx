@@ -7,6 +7,7 @@ import {
   ChartSkeleton,
   radii,
   ScreenScrollView,
+  SectionHeader,
   SkeletonGroup,
   SkeletonRows,
   spacing,
@@ -14,7 +15,7 @@ import {
 import { ROUTES } from '../../../navigation/routes';
 import { useWorkspace } from '../../../stores/session';
 import { NotConnectedState } from '../../connections/components/NotConnectedState';
-import { useIncome } from '../hooks';
+import { useAttribution, useIncome } from '../hooks';
 import { AttributionCard } from './AttributionCard';
 import { FunnelCard } from './FunnelCard';
 import { NetIncomeCard } from './NetIncomeCard';
@@ -30,11 +31,20 @@ function IncomeSkeleton() {
   );
 }
 
+function AttributionSkeleton() {
+  return (
+    <SkeletonGroup label="Loading what earned it">
+      <SkeletonRows rowCount={4} leadingRadius={radii.small} />
+    </SkeletonGroup>
+  );
+}
+
 export function IncomeSection({ period, onPeriodChange, scrollRef }) {
   const navigation = useNavigation();
   const { shopConnected } = useWorkspace();
   const incomeQuery = useIncome(period);
-  const refreshControl = useRefreshControl(incomeQuery.refetch);
+  const attributionQuery = useAttribution(period);
+  const refreshControl = useRefreshControl(incomeQuery.refetch, attributionQuery.refetch);
 
   function openOrders(productId) {
     navigation.navigate(ROUTES.ORDERS, { period, productId });
@@ -55,7 +65,14 @@ export function IncomeSection({ period, onPeriodChange, scrollRef }) {
                 <NetIncomeCard income={income} period={period} />
                 <ProductTable income={income} onOpenOrders={openOrders} />
                 <FunnelCard funnel={income.funnel} />
-                <AttributionCard income={income} />
+                <SectionHeader title="What earned it" />
+                <QueryStates
+                  query={attributionQuery}
+                  skeleton={<AttributionSkeleton />}
+                  errorTitle="Couldn't load what earned it"
+                >
+                  {(attribution) => <AttributionCard attribution={attribution} />}
+                </QueryStates>
               </>
             )}
           </QueryStates>
