@@ -12,6 +12,7 @@ from dev.database import create_database, drop_database
 from dev.settings import DATABASE_URL, create_dev_settings
 from leadlight.accounts.models import Role
 from leadlight.app import create_app
+from leadlight.clock import get_current_time
 from leadlight.database import db
 from leadlight.extensions import limiter, socketio
 from leadlight.integrations.container import create_integrations
@@ -93,6 +94,12 @@ def emitted_events(monkeypatch):
         socketio, "emit", lambda name, payload, to: events.append(RecordedEvent(name, payload, to))
     )
     return events
+
+
+@pytest.fixture
+def shift_time(time_machine):
+    """Move the clock by a timedelta. It keeps running afterwards."""
+    return lambda duration: time_machine.move_to(get_current_time() + duration, tick=True)
 
 
 @pytest.fixture
