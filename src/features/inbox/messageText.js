@@ -1,3 +1,4 @@
+/* global TextEncoder -- Hermes implements it. */
 import { find } from 'linkifyjs';
 
 import { formatCount } from '../../utils/numbers';

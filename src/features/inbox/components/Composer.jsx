@@ -21,8 +21,16 @@ function useDraft(conversationId) {
   return [draft, (text) => setDraft(conversationId, text)];
 }
 
-function SendButton(buttonProps) {
-  return <IconButton variant="primary" icon="arrow-up" label="Send" {...buttonProps} />;
+function SendButton({ disabled, onPress }) {
+  return (
+    <IconButton
+      variant={disabled ? 'filled' : 'primary'}
+      icon="arrow-up"
+      label="Send"
+      disabled={disabled}
+      onPress={onPress}
+    />
+  );
 }
 
 /** The composer while the reply window is open. `onSend(text)` clears the draft. */
@@ -118,7 +126,7 @@ export function ClosedComposer({ conversation }) {
       {draft.trim() !== '' && <UnsentDraft draft={draft} onChange={setDraft} />}
       <View style={styles.inputRow}>
         <MessageField value="" placeholder="Reply window closed" editable={false} aria-disabled />
-        <SendButton variant="filled" disabled />
+        <SendButton disabled />
       </View>
       <Text variant="caption" color="textTertiary" style={styles.footnote}>
         {conversation.lastInboundAt

@@ -2,22 +2,20 @@ import { Notice } from '../../../design-system';
 import { useOpenConsole } from '../../connections/hooks';
 import { useSocialStatus } from '../hooks/replies';
 
-const RECONNECT_MESSAGE = 'New messages still arrive. Reconnect on the web to reply.';
-
 const NOTICES = {
   not_connected: {
     title: "Instagram isn't connected",
-    message: 'Connect it on the web to get and send messages.',
+    message: 'Connect on the web to reply.',
     actionLabel: 'Connect',
   },
   token_expired: {
     title: 'Instagram connection expired',
-    message: RECONNECT_MESSAGE,
+    message: 'Reconnect on the web to reply.',
     actionLabel: 'Reconnect',
   },
   access_denied: {
     title: 'Instagram denied access',
-    message: 'Reconnect on the web and allow access to messages.',
+    message: 'Allow message access on the web.',
     actionLabel: 'Reconnect',
   },
 };

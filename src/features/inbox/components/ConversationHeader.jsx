@@ -1,15 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useIsOnline } from '../../../api/connectivity';
 import {
   Avatar,
   BackHeader,
-  Chip,
+  Badge,
+  createThemedStyles,
   IconButton,
+  MIN_TOUCH_TARGET,
   Pressable,
-  spacing,
   Text,
 } from '../../../design-system';
 import { ROUTES } from '../../../navigation/routes';
@@ -22,7 +23,8 @@ import { useStage } from '../../stages/hooks';
 import { getStageTone } from '../../stages/stageTone';
 import { useConversationActions } from '../hooks/conversations';
 
-function StageChip({ lead }) {
+function StageButton({ lead }) {
+  const styles = useStyles();
   const stage = useStage(lead.stageId);
   const moveLeads = useMoveLeads();
   const isOnline = useIsOnline();
@@ -33,15 +35,20 @@ function StageChip({ lead }) {
   }
   return (
     <>
-      <Chip
-        tone={getStageTone(stage)}
-        label={stage.name}
+      <Pressable
         aria-label={`Stage: ${stage.name}`}
-        trailingIcon="chevron-down"
         disabled={!isOnline}
+        disabledStyle={null}
         onPress={() => setIsPickerOpen(true)}
         style={styles.stage}
-      />
+      >
+        <Badge
+          tone={getStageTone(stage)}
+          label={stage.name}
+          icon={isOnline && 'chevron-down'}
+          style={styles.stageBadge}
+        />
+      </Pressable>
       <StagePickerSheet
         isOpen={isPickerOpen}
         stageId={lead.stageId}
@@ -54,6 +61,7 @@ function StageChip({ lead }) {
 
 /** `contactDetails` is the full contact, or undefined until it has loaded. */
 export function ConversationHeader({ conversation, contactDetails }) {
+  const styles = useStyles();
   const navigation = useNavigation();
   const workspace = useWorkspace();
   const isOnline = useIsOnline();
@@ -69,45 +77,76 @@ export function ConversationHeader({ conversation, contactDetails }) {
   }
 
   return (
-    <BackHeader
-      hasBorder
-      onBack={navigation.goBack}
-      actions={
-        <IconButton
-          icon={archived ? 'archive-arrow-up-outline' : 'archive-arrow-down-outline'}
-          label={archived ? 'Unarchive' : 'Archive'}
-          disabled={!isOnline}
-          onPress={handleArchive}
-        />
-      }
-    >
-      <View style={styles.content}>
-        <Pressable
-          accessibilityHint="Opens the contact"
-          onPress={() => navigation.navigate(ROUTES.CONTACT, { contactId }, { pop: true })}
-          style={styles.contact}
-        >
-          <Avatar {...getContactAvatarProps(contact)} size={38} />
-          <View style={styles.texts}>
-            <Text variant="name" numberOfLines={1}>
-              {displayName}
-            </Text>
-            {contactDetails && (
-              <Text variant="caption" color="textSecondary" numberOfLines={1}>
-                {`${formatRoundedMoney(contactDetails.lifetimeValueMinor, workspace)} so far`}
-              </Text>
-            )}
+    <View style={styles.header}>
+      <BackHeader
+        hasBorder
+        onBack={navigation.goBack}
+        actions={
+          <IconButton
+            icon={archived ? 'archive-arrow-up-outline' : 'archive-arrow-down-outline'}
+            label={archived ? 'Unarchive' : 'Archive'}
+            disabled={!isOnline}
+            onPress={handleArchive}
+          />
+        }
+      >
+        <View style={styles.content}>
+          {/* Lies under the texts, because the stage button cannot be nested in it. */}
+          <Pressable
+            aria-label={`View contact ${displayName}`}
+            onPress={() => navigation.navigate(ROUTES.CONTACT, { contactId }, { pop: true })}
+            style={styles.contactTarget}
+            pressedStyle={styles.pressed}
+          />
+          <View style={styles.inert}>
+            <Avatar {...getContactAvatarProps(contact)} size={40} />
           </View>
-        </Pressable>
-        {contactDetails?.lead && <StageChip lead={contactDetails.lead} />}
-      </View>
-    </BackHeader>
+          <View style={styles.texts}>
+            <View style={styles.inert}>
+              <Text role="heading" variant="name" numberOfLines={1}>
+                {displayName}
+              </Text>
+            </View>
+            <View style={styles.details}>
+              {contactDetails?.lead && <StageButton lead={contactDetails.lead} />}
+              {contactDetails && (
+                <View style={[styles.inert, styles.lifetimeValue]}>
+                  <Text variant="caption" color="textSecondary" numberOfLines={1}>
+                    {`${formatRoundedMoney(contactDetails.lifetimeValueMinor, workspace)} so far`}
+                  </Text>
+                </View>
+              )}
+            </View>
+          </View>
+        </View>
+      </BackHeader>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  content: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  contact: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  texts: { flex: 1 },
-  stage: { maxWidth: '48%' },
-});
+const BADGE_HEIGHT = 21;
+// Extends the stage button's touch target below the header, without adding to its height.
+const STAGE_TARGET_OVERFLOW = MIN_TOUCH_TARGET - BADGE_HEIGHT;
+
+const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+  header: { zIndex: 1 },
+  content: { flexDirection: 'row', alignItems: 'center', gap: 10, minHeight: MIN_TOUCH_TARGET },
+  contactTarget: { position: 'absolute', inset: -spacing.xs, borderRadius: radii.control },
+  pressed: { backgroundColor: colors.controlFill },
+  inert: { pointerEvents: 'none' },
+  texts: { flex: 1, gap: spacing.xxs, pointerEvents: 'box-none' },
+  details: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    minHeight: BADGE_HEIGHT,
+    pointerEvents: 'box-none',
+  },
+  stage: {
+    flexShrink: 1,
+    paddingBottom: STAGE_TARGET_OVERFLOW,
+    marginBottom: -STAGE_TARGET_OVERFLOW,
+  },
+  stageBadge: { flexDirection: 'row-reverse' },
+  lifetimeValue: { flexShrink: 1 },
+}));

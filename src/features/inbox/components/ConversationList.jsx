@@ -19,7 +19,7 @@ const EMPTY_STATES = {
   },
   awaitingReply: {
     title: "You're all caught up",
-    message: 'Nobody is waiting for a reply. New questions will show up here, most urgent first.',
+    message: 'Messages that need your reply will show up here, most urgent first.',
   },
   automated: {
     title: 'No automations running',

@@ -15,7 +15,7 @@ import { formatAge, formatTimeAgo } from '../../../utils/dates';
 import { getContactAvatarProps, getContactDisplayName } from '../../../utils/names';
 import { getMessagePreview } from '../messagePreview';
 import { useReplyStore } from '../ReplyStoreProvider';
-import { getCountdown } from '../replyWindow';
+import { getCountdown, isAwaitingReply } from '../replyWindow';
 import { CountdownBadge } from './CountdownBadge';
 
 const AUTO_BADGE = { label: 'Auto', tone: 'accent', icon: 'lightning-bolt' };
@@ -42,11 +42,20 @@ function usePreview({ id, lastMessage, openingQueued }) {
   return { badge: lastMessage?.automated ? AUTO_BADGE : null, text };
 }
 
-function describeRow({ contact, unreplied, lastMessageAt, lastInboundAt }, preview, now) {
+/** Returns `awaiting reply`, `unreplied` or null. An automation's answer counts as a reply. */
+function getReplyStatus(conversation, now) {
+  if (isAwaitingReply(conversation, now)) {
+    return 'awaiting reply';
+  }
+  return conversation.unreplied && !conversation.lastMessage?.automated ? 'unreplied' : null;
+}
+
+function describeRow(conversation, preview, now) {
+  const { contact, lastMessageAt, lastInboundAt } = conversation;
   const countdown = getCountdown(lastInboundAt, now);
   return [
     getContactDisplayName(contact),
-    unreplied && 'unreplied',
+    getReplyStatus(conversation, now),
     preview.badge?.label,
     preview.text,
     formatTimeAgo(lastMessageAt, now),
@@ -67,7 +76,9 @@ export const ConversationRow = memo(function ConversationRow({
   const styles = useStyles();
   const now = useNow();
   const preview = usePreview(conversation);
-  const { id, contact, archived, unreplied, lastMessageAt, lastInboundAt } = conversation;
+  const { id, contact, archived, lastMessageAt, lastInboundAt } = conversation;
+  const replyStatus = getReplyStatus(conversation, now);
+  const isAwaiting = replyStatus === 'awaiting reply';
 
   return (
     <GroupedRow isFirst={isFirst} isLast={isLast}>
@@ -90,7 +101,7 @@ export const ConversationRow = memo(function ConversationRow({
               <View style={styles.line}>
                 <Text
                   variant="name"
-                  weight={unreplied ? 'bold' : 'medium'}
+                  weight={isAwaiting ? 'bold' : 'medium'}
                   numberOfLines={1}
                   style={styles.fill}
                 >
@@ -99,14 +110,14 @@ export const ConversationRow = memo(function ConversationRow({
                 <Text variant="caption" color="textTertiary">
                   {formatAge(lastMessageAt, now)}
                 </Text>
-                {unreplied && <View style={styles.unrepliedDot} />}
+                {replyStatus && <View style={[styles.dot, isAwaiting && styles.filledDot]} />}
               </View>
               <View style={styles.line}>
                 {preview.badge && <Badge {...preview.badge} />}
                 <Text
                   variant="secondary"
-                  color={unreplied ? 'textPrimary' : 'textSecondary'}
-                  weight={unreplied ? 'medium' : 'regular'}
+                  color={isAwaiting ? 'textPrimary' : 'textSecondary'}
+                  weight={isAwaiting ? 'medium' : 'regular'}
                   numberOfLines={1}
                   style={styles.fill}
                 >
@@ -134,5 +145,12 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   lines: { flex: 1, gap: 3 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   fill: { flex: 1, textAlign: 'left' },
-  unrepliedDot: { width: 8, height: 8, borderRadius: radii.full, backgroundColor: colors.accent },
+  dot: {
+    width: 8,
+    height: 8,
+    borderWidth: 1.5,
+    borderColor: colors.accent,
+    borderRadius: radii.full,
+  },
+  filledDot: { backgroundColor: colors.accent },
 }));

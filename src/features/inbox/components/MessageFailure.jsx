@@ -4,8 +4,8 @@ import { Chip, Icon, spacing, Text } from '../../../design-system';
 import { useCopyText } from '../hooks/copyText';
 import { useReplyStore } from '../ReplyStoreProvider';
 
-/** The reason that `message` failed, with Retry, or with Copy while it cannot be sent. */
-export function MessageFailure({ message, canRetry, onRetry }) {
+/** The reason that `message` failed, with Retry, or with Copy if `onRetry` is null. */
+export function MessageFailure({ message, onRetry }) {
   const copyText = useCopyText();
   const removeFromOutbox = useReplyStore((state) => state.removeFromOutbox);
 
@@ -28,7 +28,7 @@ export function MessageFailure({ message, canRetry, onRetry }) {
         {message.isLocal && (
           <Chip label="Delete" onPress={() => removeFromOutbox(({ id }) => id === message.id)} />
         )}
-        {canRetry ? (
+        {onRetry ? (
           <Chip tone="accent" icon="refresh" label="Retry" onPress={() => onRetry(message)} />
         ) : (
           <Chip icon="content-copy" label="Copy" onPress={() => copyText(message.text)} />

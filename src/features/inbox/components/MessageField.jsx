@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { createThemedStyles, IconButton, Text, TextInput } from '../../../design-system';
 
-const MAX_TEXT_HEIGHT = 126;
+const MAX_TEXT_HEIGHT = 120;
 
 /** A multiline input that grows with its text. Other props go to the input. */
 export function MessageField({ value, hasError, onOpenSavedReplies, ...inputProps }) {
@@ -46,11 +46,11 @@ const useStyles = createThemedStyles(({ colors, spacing, typography }) => ({
     backgroundColor: colors.controlFill,
   },
   invalidField: { borderColor: colors.danger },
-  inputArea: { flex: 1 },
+  inputArea: { flex: 1, marginVertical: spacing.xs },
   text: {
     ...typography.body,
-    paddingTop: 11,
-    paddingBottom: 12,
+    paddingTop: 7,
+    paddingBottom: 8,
     paddingLeft: spacing.lg,
     paddingRight: 0,
   },

@@ -7,17 +7,21 @@ import { Chip, MIN_TOUCH_TARGET, spacing } from '../../../design-system';
 import { ROUTES } from '../../../navigation/routes';
 import { getContactDisplayName } from '../../../utils/names';
 import { useConversationActions, useNextAwaitingConversation } from '../hooks/conversations';
-import { isAwaitingReply } from '../replyWindow';
+import { isAwaitingReply, isReplyWindowOpen } from '../replyWindow';
 import { CountdownBadge } from './CountdownBadge';
 
 /** The countdown, with "No reply needed" or, once answered, the next waiting conversation. */
 export function QueueBar({ conversation }) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const isAwaiting = isAwaitingReply(conversation, useNow());
+  const now = useNow();
+  const isAwaiting = isAwaitingReply(conversation, now);
   const nextConversation = useNextAwaitingConversation(conversation.id);
   const { markNoReplyNeeded } = useConversationActions();
 
+  if (!nextConversation && !isReplyWindowOpen(conversation.lastInboundAt, now)) {
+    return <View style={styles.spacer} />;
+  }
   return (
     <View style={styles.bar}>
       <CountdownBadge lastInboundAt={conversation.lastInboundAt} suffix="left to reply" />
@@ -44,6 +48,7 @@ export function QueueBar({ conversation }) {
 }
 
 const styles = StyleSheet.create({
+  spacer: { height: 6 },
   bar: {
     flexDirection: 'row',
     alignItems: 'center',

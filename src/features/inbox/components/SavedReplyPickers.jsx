@@ -91,7 +91,13 @@ export function SavedReplySheet({ isOpen, list, onSelect, onClose }) {
 }
 
 const useStyles = createThemedStyles(({ colors, spacing }) => ({
-  suggestions: { flexGrow: 0, maxHeight: 144, borderBottomWidth: 1, borderColor: colors.border },
+  suggestions: {
+    flexGrow: 0,
+    maxHeight: 144,
+    marginBottom: spacing.xs,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
   suggestion: { paddingVertical: spacing.sm },
   manageButton: { marginTop: spacing.sm, marginHorizontal: spacing.gutter },
 }));

@@ -1,43 +1,28 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
 import { View } from 'react-native';
 
 import { useIsOnline } from '../../../api/connectivity';
 import { NextPageStatus } from '../../../components/PagedList';
 import { QueryStates } from '../../../components/QueryStates';
 import { createThemedStyles, EmptyState, IconButton } from '../../../design-system';
+import { useFollowLatest } from '../hooks/followLatest';
 import { useTranscript } from '../hooks/transcript';
 import { TranscriptRow } from './TranscriptRow';
 import { TranscriptSkeleton } from './TranscriptSkeleton';
 
-// A fraction of the list's height. Within it of the end, the list follows new messages.
-const FOLLOW_THRESHOLD = 0.2;
-const SCROLL_POSITION_OPTIONS = {
-  startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: FOLLOW_THRESHOLD,
-};
+const SCROLL_POSITION_OPTIONS = { startRenderingFromBottom: true };
 
 const getRowId = (row) => row.id;
 const getRowType = (row) => row.message?.direction ?? 'event';
 
-function isNearEnd({ contentOffset, contentSize, layoutMeasurement }) {
-  const distance = contentSize.height - contentOffset.y - layoutMeasurement.height;
-  return distance <= layoutMeasurement.height * FOLLOW_THRESHOLD;
-}
-
-function MessageList({ listRef, transcript, canSend, ...rowProps }) {
+function MessageList({ transcript, canSend, onRetry, ...rowProps }) {
   const styles = useStyles();
   const isOnline = useIsOnline();
-  // The time of the newest row when the user scrolled back, or null at the end of the list.
-  const [seenUntil, setSeenUntil] = useState(null);
-  const rows = transcript.data;
-  const unseenCount = rows.filter(
-    ({ at, message }) => seenUntil && message?.direction === 'in' && Date.parse(at) > seenUntil,
-  ).length;
+  const { isFollowing, unseenCount, scrollToLatest, listProps } = useFollowLatest(transcript.data);
 
-  function handleScroll({ nativeEvent }) {
-    setSeenUntil(isNearEnd(nativeEvent) ? null : (seenUntil ?? Date.parse(rows.at(-1).at)));
-  }
+  // An automated private reply to a comment needs no open window.
+  const canRetry = (message) =>
+    message?.status === 'failed' && (message.automated ? isOnline : canSend);
 
   function handleStartReached() {
     if (isOnline && !transcript.nextPageError) {
@@ -48,22 +33,20 @@ function MessageList({ listRef, transcript, canSend, ...rowProps }) {
   return (
     <>
       <FlashList
-        ref={listRef}
-        data={rows}
+        {...listProps}
+        data={transcript.data}
         keyExtractor={getRowId}
         getItemType={getRowType}
-        renderItem={({ item: { id: _id, ...row } }) => (
+        renderItem={({ item }) => (
           <TranscriptRow
-            {...row}
+            {...item}
             {...rowProps}
-            // A private reply to a comment needs no open window.
-            canRetry={row.message?.automated ? isOnline : canSend}
+            onRetry={canRetry(item.message) ? onRetry : null}
           />
         )}
         maintainVisibleContentPosition={SCROLL_POSITION_OPTIONS}
         onStartReached={handleStartReached}
         onStartReachedThreshold={1.5}
-        onScroll={handleScroll}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.content}
@@ -72,12 +55,12 @@ function MessageList({ listRef, transcript, canSend, ...rowProps }) {
       <View style={styles.pageStatus}>
         <NextPageStatus list={transcript} />
       </View>
-      {seenUntil !== null && (
+      {!isFollowing && (
         <IconButton
           icon="arrow-down"
           label={unseenCount > 0 ? `Go to latest, ${unseenCount} new` : 'Go to latest'}
           badgeCount={unseenCount}
-          onPress={() => listRef.current.scrollToEnd()}
+          onPress={scrollToLatest}
           style={styles.latestButton}
         />
       )}

@@ -49,7 +49,7 @@ function getSenderName(message, contact, userId) {
   return message.automated ? 'Automation' : (getOtherAuthorName(message, userId) ?? 'You');
 }
 
-function Message({ row, contact, canRetry, onRetry, onSaveEmail }) {
+function Message({ row, contact, onRetry, onSaveEmail }) {
   const user = useUser();
   const { message } = row;
   const isInbound = message.direction === 'in';
@@ -78,7 +78,7 @@ function Message({ row, contact, canRetry, onRetry, onSaveEmail }) {
           onPress={() => onSaveEmail(unsavedEmail)}
         />
       )}
-      {hasFailed && <MessageFailure message={message} canRetry={canRetry} onRetry={onRetry} />}
+      {hasFailed && <MessageFailure message={message} onRetry={onRetry} />}
       {caption !== '' && (
         <Text variant="caption" color="textTertiary" style={styles.caption}>
           {caption}
@@ -96,7 +96,9 @@ export const TranscriptRow = memo(function TranscriptRow({
   isFirstOfDay,
   isFirstOfGroup,
   isLastOfGroup,
-  ...messageProps
+  contact,
+  onRetry,
+  onSaveEmail,
 }) {
   return (
     <View>
@@ -104,7 +106,12 @@ export const TranscriptRow = memo(function TranscriptRow({
       {event ? (
         <TimelineEvent event={event} />
       ) : (
-        <Message row={{ message, isFirstOfGroup, isLastOfGroup }} {...messageProps} />
+        <Message
+          row={{ message, isFirstOfGroup, isLastOfGroup }}
+          contact={contact}
+          onRetry={onRetry}
+          onSaveEmail={onSaveEmail}
+        />
       )}
     </View>
   );

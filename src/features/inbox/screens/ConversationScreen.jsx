@@ -1,4 +1,3 @@
-import { useRef } from 'react';
 import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -34,12 +33,6 @@ function Conversation({ conversation }) {
   const { saveEmail, mergeSheetProps } = useSaveEmail(contactDetails ?? conversation.contact);
   const isOnline = useIsOnline();
   const replies = useReplies(conversation);
-  const listRef = useRef(null);
-
-  function sendDraft(text) {
-    replies.sendDraft(text);
-    listRef.current?.scrollToEnd();
-  }
 
   return (
     <>
@@ -53,7 +46,6 @@ function Conversation({ conversation }) {
         style={styles.body}
       >
         <Transcript
-          listRef={listRef}
           conversation={conversation}
           canSend={replies.canSend}
           onRetry={replies.retryMessage}
@@ -61,7 +53,11 @@ function Conversation({ conversation }) {
         />
         <View style={[styles.footer, { paddingBottom: insets.bottom }]}>
           {replies.isWindowOpen ? (
-            <Composer conversation={conversation} canSend={replies.canSend} onSend={sendDraft} />
+            <Composer
+              conversation={conversation}
+              canSend={replies.canSend}
+              onSend={replies.sendDraft}
+            />
           ) : (
             <ClosedComposer conversation={conversation} />
           )}
