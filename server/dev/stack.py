@@ -1,6 +1,7 @@
 """Runs the server's processes on spare loopback ports, for benchmarks and the fault run."""
 
 import os
+import shutil
 import signal
 import socket
 import subprocess
@@ -10,11 +11,13 @@ import time
 from collections.abc import Callable
 from contextlib import suppress
 from pathlib import Path
-from typing import Self
+from typing import Self, TypeVar
 
 import httpx
 
 from dev.settings import SERVER_DIRECTORY
+
+Result = TypeVar("Result")
 
 
 def find_free_port() -> int:
@@ -23,12 +26,19 @@ def find_free_port() -> int:
         return probe.getsockname()[1]
 
 
-def wait_until(condition: Callable[[], object], description: str, timeout_seconds: float) -> None:
+def wait_until(
+    condition: Callable[[], Result | None],
+    description: str,
+    timeout_seconds: float,
+    interval_seconds: float = 0.1,
+) -> Result:
+    """Return the first truthy result of `condition`."""
     deadline = time.monotonic() + timeout_seconds
-    while not condition():
+    while not (result := condition()):
         if time.monotonic() > deadline:
-            raise TimeoutError(f"Waited {timeout_seconds} s until {description}")
-        time.sleep(0.1)
+            raise TimeoutError(f"Timed out after {timeout_seconds} s waiting until {description}")
+        time.sleep(interval_seconds)
+    return result
 
 
 def is_healthy(base_url: str) -> bool:
@@ -39,7 +49,10 @@ def is_healthy(base_url: str) -> bool:
 
 
 class Stack:
-    """The processes "api", "worker" and "stand-ins". Leaving the context kills all of them."""
+    """The processes "api", "worker" and "stand-ins".
+
+    Leaving the context kills all of them. Their logs are kept only after an exception.
+    """
 
     def __init__(
         self,
@@ -68,11 +81,17 @@ class Stack:
         }
 
     def __enter__(self) -> Self:
+        # The processes have their own sessions, so SIGTERM must reach `__exit__` to stop them.
+        signal.signal(signal.SIGTERM, signal.default_int_handler)
         return self
 
-    def __exit__(self, *exception_info: object) -> None:
+    def __exit__(self, exception_type: type[BaseException] | None, *details: object) -> None:
         for name in list(self.processes):
             self.kill(name)
+        if exception_type is None:
+            shutil.rmtree(self.log_directory)
+        else:
+            print(f"Process logs: {self.log_directory}", file=sys.stderr)
 
     def start(self, *names: str) -> None:
         for name in names:
@@ -96,3 +115,13 @@ class Stack:
         with suppress(ProcessLookupError):
             os.killpg(process.pid, signal.SIGKILL)
         process.wait()
+
+    def run_dev_command(self, *arguments: str) -> None:
+        """Run `python -m dev` on this stack's database."""
+        command = [sys.executable, "-m", "dev", *arguments]
+        subprocess.run(command, cwd=SERVER_DIRECTORY, env=self.environment, check=True)
+
+    def create_workspace(self) -> dict[str, str]:
+        """Return the credentials of a new, connected workspace. Requires "stand-ins"."""
+        response = httpx.post(f"{self.stand_in_url}/workspaces", json={}, timeout=30)
+        return response.raise_for_status().json() | {"apiUrl": self.api_url}
