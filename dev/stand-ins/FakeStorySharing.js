@@ -2,6 +2,7 @@ import { isSettingEnabled, STORIES_APP_MISSING_KEY } from './deviceSettings';
 import { createImageLog } from './imageLog';
 
 export class FakeStorySharing {
+  isConfigured = true;
   sharedFrames = createImageLog('stories-app');
 
   async isAppInstalled() {

@@ -8,6 +8,9 @@ const IOS_SHARE_URL = 'instagram-stories://share';
 /** Instagram's story composer requires `facebookAppId` with each image. */
 export function createStorySharing({ facebookAppId }) {
   return {
+    /** False in a build without `facebookAppId`, where `shareFrame` would reject. */
+    isConfigured: Boolean(facebookAppId),
+
     /** `shareFrame` reports success without the app, so call this first. */
     async isAppInstalled() {
       if (Platform.OS === 'ios') {

@@ -110,6 +110,10 @@ describe('fileStorage', () => {
 });
 
 describe('storySharing', () => {
+  test('is not configured without an app ID', () => {
+    expect(createStoryServices({ facebookAppId: '' }).storySharing.isConfigured).toBe(false);
+  });
+
   test('detects a missing app on iOS', async () => {
     jest.spyOn(Linking, 'canOpenURL').mockResolvedValue(false);
 

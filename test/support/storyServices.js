@@ -74,6 +74,7 @@ class FakeFileStorage {
 
 class FakeStorySharing {
   sharedUris = [];
+  isConfigured = true;
   isInstalled = true;
 
   async isAppInstalled() {

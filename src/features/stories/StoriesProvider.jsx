@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import { useServices } from '../../app/services';
 import { showToast } from '../../design-system';
 import { useRealtimeEvent, useRealtimeGap } from '../../realtime/useRealtimeEvent';
-import { useUser } from '../../stores/session';
+import { useUser, useWorkspace } from '../../stores/session';
 import { StoryLibraryContext } from './storyLibraryContext';
 import { StoryLibrary } from './sync/StoryLibrary';
 
@@ -16,9 +16,10 @@ function showConflictToast({ kind, title }) {
 /** Loads and syncs the signed-in user's stories. Each sign-in mounts it anew. */
 export function StoriesProvider({ children }) {
   const services = useServices();
-  const user = useUser();
+  const userId = useUser().id;
+  const workspaceId = useWorkspace().id;
   const [library] = useState(
-    () => new StoryLibrary({ userId: user.id, services, onConflict: showConflictToast }),
+    () => new StoryLibrary({ userId, workspaceId, services, onConflict: showConflictToast }),
   );
 
   useEffect(() => {

@@ -9,7 +9,7 @@ import { requestStoryFrames } from './api';
 import { createStory } from './document/factories';
 import { listMediaKeys } from './document/queries';
 import { useStoryLibrary } from './storyLibraryContext';
-import { hasPendingChanges } from './sync/records';
+import { hasUnsyncedData, sortByLastEdit } from './sync/records';
 import { getSyncStatus } from './syncStatus';
 import { appendTitleSuffix } from './titles';
 
@@ -18,10 +18,7 @@ function useStoriesState(selector) {
 }
 
 function selectLocalIds({ records }) {
-  return Object.values(records)
-    .filter((record) => !record.isDeleted)
-    .sort((first, second) => Date.parse(second.story.updatedAt) - Date.parse(first.story.updatedAt))
-    .map((record) => record.localId);
+  return sortByLastEdit(Object.values(records)).map((record) => record.localId);
 }
 
 /** `localIds` are in order of last edit, newest first. */
@@ -91,7 +88,7 @@ export function useDuplicateStory() {
 }
 
 export function useUnsyncedStoryCount() {
-  return useStoriesState(({ records }) => Object.values(records).filter(hasPendingChanges).length);
+  return useStoriesState(({ records }) => Object.values(records).filter(hasUnsyncedData).length);
 }
 
 /** Returns a function that stops syncing and erases the user's stories from the device. */

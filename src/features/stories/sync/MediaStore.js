@@ -15,6 +15,7 @@ export class MediaStore {
   #imageResizer;
   #uriByKey = new Map();
   #loadByKey = new Map();
+  #isCleared = false;
 
   constructor(directory, { fileStorage, imageResizer }) {
     this.#directory = directory;
@@ -82,6 +83,12 @@ export class MediaStore {
     );
   }
 
+  /** Deletes every file, including those of downloads that finish later. */
+  clear() {
+    this.#isCleared = true;
+    return this.deleteFilesExcept([]);
+  }
+
   #getPath(mediaKey) {
     return `${this.#directory}/${formatFileName(mediaKey)}`;
   }
@@ -91,6 +98,9 @@ export class MediaStore {
     let uri = await this.#fileStorage.getFileUri(path);
     if (!uri) {
       await this.#fileStorage.downloadFile(createMediaRequest(mediaKey), path);
+      if (this.#isCleared) {
+        await this.#fileStorage.deleteFile(path);
+      }
       uri = await this.#fileStorage.getFileUri(path);
     }
     this.#uriByKey.set(mediaKey, uri);

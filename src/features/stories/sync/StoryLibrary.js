@@ -8,8 +8,10 @@ import { SyncQueue } from './SyncQueue';
 /** Everything that one user's stories need on the device, for one session. */
 export class StoryLibrary {
   #loading = null;
+  #workspaceId;
 
-  constructor({ userId, services, onConflict }) {
+  constructor({ userId, workspaceId, services, onConflict }) {
+    this.#workspaceId = workspaceId;
     const storageName = `stories-${userId}`;
     this.store = new StoryStore(createAsyncStorage(storageName));
     this.media = new MediaStore(storageName, services);
@@ -52,13 +54,14 @@ export class StoryLibrary {
   async clear() {
     await this.queue.stop();
     await this.store.clear();
-    await this.media.deleteFilesExcept([]);
+    await this.media.clear();
   }
 
   /** Unused files are deleted only here, where no undo history refers to them. */
   async #load() {
     const { store, media } = this;
     try {
+      await store.assignWorkspace(this.#workspaceId);
       await store.readRecords();
       await media.deleteFilesExcept(store.listRecords().flatMap(listReferencedKeys));
       store.state.setState({ isLoaded: true, hasLoadFailed: false });

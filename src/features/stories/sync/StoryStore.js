@@ -4,6 +4,7 @@ import { applyRemoteStory, createSyncedRecord } from './records';
 
 const RECORD_KEY_PREFIX = 'story/';
 const REVISION_KEY = 'revision';
+const WORKSPACE_KEY = 'workspaceId';
 
 const INITIAL_STATE = {
   /** @type {Record<string, import('./records').StoryRecord>} By `localId`. */
@@ -38,6 +39,18 @@ export class StoryStore {
 
   constructor(storage) {
     this.#storage = storage;
+  }
+
+  /** Erases the stories of a previous workspace, which must not be shown or sent to this one. */
+  async assignWorkspace(workspaceId) {
+    const storedWorkspaceId = await this.#storage.getItem(WORKSPACE_KEY);
+    if (storedWorkspaceId === workspaceId) {
+      return;
+    }
+    if (storedWorkspaceId !== null) {
+      await this.#storage.clear();
+    }
+    await this.#storage.setItem(WORKSPACE_KEY, workspaceId);
   }
 
   async readRecords() {

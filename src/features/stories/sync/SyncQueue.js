@@ -3,6 +3,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { pullStories } from './pullStories';
 import { pushRecord } from './pushRecord';
 import { hasPendingChanges } from './records';
+import { prefetchPhotos, retryRejectedPhotos } from './transferMedia';
 
 const EDIT_DEBOUNCE_MS = 1000;
 const MIN_RETRY_DELAY_MS = 2000;
@@ -77,6 +78,9 @@ export class SyncQueue {
     if (!isLoaded || signal.aborted || !onlineManager.isOnline()) {
       return;
     }
+    if (this.#isPullRequested) {
+      await retryRejectedPhotos(this.#context);
+    }
     const failedLocalIds = await this.#pushRecords();
     store.state.setState({ failedLocalIds });
     const hasPullFailed = !(await this.#pullIfOutdated());
@@ -120,6 +124,8 @@ export class SyncQueue {
     this.#isPullRequested = false;
     try {
       await pullStories(this.#context);
+      // Not awaited, so that a slow download delays no later pass.
+      prefetchPhotos(this.#context);
       return true;
     } catch {
       this.#isPullRequested = true;

@@ -1,6 +1,7 @@
 import { deleteStory, fetchStory, putExports, putStory } from '../api';
 import { listMediaKeys } from '../document/queries';
 import { acknowledgeWrite, convertToConflictCopy, createSyncedRecord } from './records';
+import { uploadFile, uploadPhotos } from './transferMedia';
 
 /**
  * @typedef {object} SyncContext
@@ -10,17 +11,8 @@ import { acknowledgeWrite, convertToConflictCopy, createSyncedRecord } from './r
  * @property {(conflict: {kind: 'edit' | 'delete', title: string}) => void} onConflict
  */
 
-/** Records each upload, so that a pass interrupted by a restart resumes. */
-async function uploadFiles({ store, media, signal }, localId, mediaKeys) {
-  for (const mediaKey of mediaKeys) {
-    if (!store.getRecord(localId).uploadedKeys.includes(mediaKey)) {
-      await media.uploadFile(mediaKey, signal);
-      store.updateRecord(localId, (record) => ({
-        ...record,
-        uploadedKeys: [...record.uploadedKeys, mediaKey],
-      }));
-    }
-  }
+function omitUploadedKeys({ uploadedKeys }, mediaKeys) {
+  return mediaKeys.filter((key) => !uploadedKeys.includes(key));
 }
 
 async function keepBothCopies(context, { localId, story }) {
@@ -34,15 +26,13 @@ async function keepBothCopies(context, { localId, story }) {
 }
 
 async function pushEdit(context, record) {
-  const { store, media, signal } = context;
+  const { store, signal } = context;
   const { localId, story, pendingWrite } = record;
-  await uploadFiles(context, localId, listMediaKeys(story.frames));
+  await uploadPhotos(context, localId, omitUploadedKeys(record, listMediaKeys(story.frames)));
   try {
     const savedStory = await putStory(story, pendingWrite, signal);
     // The server purges media that no story has referenced for 30 days.
-    for (const mediaKey of savedStory.missingMediaKeys) {
-      await media.uploadFile(mediaKey, signal);
-    }
+    await uploadPhotos(context, localId, savedStory.missingMediaKeys);
     store.updateRecord(localId, (current) => acknowledgeWrite(current, pendingWrite, savedStory));
   } catch (error) {
     if (error.code !== 'version_conflict') {
@@ -72,7 +62,9 @@ async function pushDelete(context, { localId, story, pendingWrite }) {
 
 async function pushExports(context, { localId, story, exportKeys }) {
   const { store, signal } = context;
-  await uploadFiles(context, localId, exportKeys);
+  for (const mediaKey of omitUploadedKeys(store.getRecord(localId), exportKeys)) {
+    await uploadFile(context, localId, mediaKey);
+  }
   try {
     await putExports(story.id, exportKeys, signal);
   } catch (error) {

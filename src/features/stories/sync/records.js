@@ -16,6 +16,7 @@ import { appendTitleSuffix, CONFLICT_SUFFIX } from '../titles';
  * @property {PendingWrite | null} pendingWrite Null once the server has every edit.
  * @property {boolean} isDeleted The pending write is a delete.
  * @property {string[]} uploadedKeys Media that the server already has.
+ * @property {string[]} rejectedKeys Photos whose upload the server has refused.
  * @property {string[]} exportKeys Exported frames that await upload, in order.
  * @property {number} remoteUpdateCount How often another device replaced the frames.
  *
@@ -44,6 +45,7 @@ export function createSyncedRecord(story) {
     pendingWrite: null,
     isDeleted: false,
     uploadedKeys: listMediaKeys(story.frames),
+    rejectedKeys: [],
     exportKeys: [],
     remoteUpdateCount: 0,
   };
@@ -67,6 +69,18 @@ export function applyEdit(record, changes) {
 
 export function markDeleted(record) {
   return { ...applyEdit(record, {}), isDeleted: true, exportKeys: [] };
+}
+
+export function markUploaded(record, mediaKey) {
+  return {
+    ...record,
+    uploadedKeys: [...new Set([...record.uploadedKeys, mediaKey])],
+    rejectedKeys: record.rejectedKeys.filter((key) => key !== mediaKey),
+  };
+}
+
+export function markRejected(record, mediaKey) {
+  return { ...record, rejectedKeys: [...new Set([...record.rejectedKeys, mediaKey])] };
 }
 
 /** An edit that was made while `sentWrite` was in flight stays pending. */
@@ -109,6 +123,25 @@ export function applyRemoteStory(record, story) {
 
 export function hasPendingChanges(record) {
   return record.pendingWrite !== null || record.exportKeys.length > 0;
+}
+
+/** Returns the keys of the story's photos that exist only on this device. */
+export function listRejectedPhotoKeys({ story, rejectedKeys }) {
+  return rejectedKeys.filter((key) => listMediaKeys(story.frames).includes(key));
+}
+
+/** Whether erasing the device's copy of `record` would lose anything. */
+export function hasUnsyncedData(record) {
+  return hasPendingChanges(record) || listRejectedPhotoKeys(record).length > 0;
+}
+
+/** Returns the records that are not deleted, in order of last edit, newest first. */
+export function sortByLastEdit(records) {
+  return records
+    .filter((record) => !record.isDeleted)
+    .sort(
+      (first, second) => Date.parse(second.story.updatedAt) - Date.parse(first.story.updatedAt),
+    );
 }
 
 export function listReferencedKeys(record) {

@@ -4,6 +4,7 @@ import { waitFor } from '@testing-library/react-native';
 
 import { createFrame, createPhotoLayer } from '../../../../src/features/stories/document/factories';
 import { StoryLibrary } from '../../../../src/features/stories/sync/StoryLibrary';
+import { getSyncStatus } from '../../../../src/features/stories/syncStatus';
 import {
   buildPage,
   createDeferred,
@@ -18,6 +19,7 @@ import { createStoryServices } from '../../../support/storyServices';
 
 const PHOTO = { uri: 'file:///photo.jpg', width: 3000, height: 4000, type: 'image/jpeg' };
 const STORY_ID = createId();
+const WORKSPACE_ID = createId();
 
 let server;
 let services;
@@ -25,10 +27,10 @@ let library;
 let onConflict;
 
 /** Ends the current session and starts a new one on the same device. */
-async function launchApp(userId = USER_ID) {
+async function launchApp({ userId = USER_ID, workspaceId = WORKSPACE_ID } = {}) {
   await library?.queue.stop();
   await library?.store.waitForSave();
-  library = new StoryLibrary({ userId, services, onConflict });
+  library = new StoryLibrary({ userId, workspaceId, services, onConflict });
   library.queue.start();
   await library.refresh();
 }
@@ -42,6 +44,12 @@ const getRemoteTitles = () => getTitles(server.stories.values());
 async function addPhoto() {
   const photo = await library.media.importPhoto(PHOTO);
   editStory({ frames: [createFrame({ layers: [createPhotoLayer(photo)] })] });
+}
+
+function addRemotePhoto() {
+  const photo = { mediaKey: createId(), aspectRatio: 1 };
+  server.editStory(STORY_ID, { frames: [createFrame({ layers: [createPhotoLayer(photo)] })] });
+  return photo.mediaKey;
 }
 
 /** Starts a sync whose PUT is answered with `response` only after `duringRequest` has run. */
@@ -78,9 +86,30 @@ describe('device storage', () => {
   test("keeps one user's stories from another user", async () => {
     onlineManager.setOnline(false);
 
-    await launchApp(createId());
+    await launchApp({ userId: createId() });
 
     expect(getLocalTitles()).toEqual([]);
+  });
+
+  test("erases a previous workspace's stories instead of sending them", async () => {
+    library.addStory(buildStory({ title: 'Unsynced' }));
+
+    await launchApp({ workspaceId: createId() });
+
+    expect(server.putRequests).toEqual([]);
+    expect(getLocalTitles()).toEqual(['Launch']);
+  });
+
+  test('clear erases a photo whose download finishes later', async () => {
+    const deferred = createDeferred();
+    mockRoute('GET /media/:key', () => deferred.promise);
+    const download = library.media.loadUri(createId());
+
+    await library.clear();
+    deferred.resolve({});
+    await download;
+
+    expect(services.fileStorage.contentByPath.size).toBe(0);
   });
 
   test('repeats a failed write with the next change', async () => {
@@ -228,6 +257,49 @@ describe('push', () => {
   });
 });
 
+describe('a photo that the server rejects', () => {
+  const getStatus = () => getSyncStatus(library.store.state.getState(), getRecord().localId, true);
+  let uploadRequests;
+
+  beforeEach(async () => {
+    uploadRequests = mockRoute('POST /media', createErrorResponse(422, 'invalid_image'));
+    await addPhoto();
+    await library.refresh();
+  });
+
+  test('does not block its story', () => {
+    expect(server.stories.get(STORY_ID).frames[0].layers[0].kind).toBe('photo');
+  });
+
+  test('is reported in the sync status', () => {
+    expect(getStatus()).toBe('photoRejected');
+  });
+
+  test('is not uploaded again with an edit', async () => {
+    editStory({ title: 'Edited' });
+
+    await waitFor(() => expect(getRemoteTitles()).toEqual(['Edited']), { timeout: 5000 });
+
+    expect(uploadRequests).toHaveLength(1);
+  });
+
+  test('is uploaded again after a relaunch', async () => {
+    mockRoute('POST /media', {});
+
+    await launchApp();
+
+    expect(getStatus()).toBe('synced');
+  });
+
+  test('is no longer reported once it is removed', async () => {
+    editStory({ frames: [createFrame()] });
+
+    await library.refresh();
+
+    expect(getStatus()).toBe('synced');
+  });
+});
+
 describe('conflicts', () => {
   test("keeps the server's copy under its ID and the local one as a conflict copy", async () => {
     editStory({ title: 'Mine' });
@@ -309,6 +381,15 @@ describe('pull', () => {
     await library.refresh();
 
     expect(getLocalTitles()).toEqual(['Page 1', 'Page 2']);
+  });
+
+  test("downloads another device's photo before it is shown", async () => {
+    mockRoute('GET /media/:key', {});
+    const mediaKey = addRemotePhoto();
+
+    await library.refresh();
+
+    await waitFor(() => expect(library.media.getLoadedUri(mediaKey)).toContain(mediaKey));
   });
 
   test("ignores the echo of this device's write", async () => {
