@@ -23,10 +23,16 @@ const TRANSPORT_ERROR_CODES = {
   [AxiosError.ERR_CANCELED]: 'cancelled',
 };
 
-export function convertAxiosError({ code, message, response }) {
+/** React Native on Android reports an exceeded `timeout` as a network error. */
+function hasExceededTimeout({ sentAt, timeout }) {
+  return Date.now() - sentAt >= timeout;
+}
+
+export function convertAxiosError({ code, message, response, config = {} }) {
   if (!response) {
     return new ApiError({
-      code: TRANSPORT_ERROR_CODES[code] ?? 'network_error',
+      code:
+        TRANSPORT_ERROR_CODES[code] ?? (hasExceededTimeout(config) ? 'timeout' : 'network_error'),
       message,
     });
   }

@@ -30,6 +30,7 @@ function readServerTime(response) {
 
 apiClient.interceptors.request.use(
   (config) => {
+    config.sentAt = Date.now();
     const { token } = useSessionStore.getState();
     if (token && !config.headers.has('Authorization')) {
       config.headers.set(createBearerHeaders(token));

@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { clearPersistedCache } from '../api/cachePersistence';
 import { setApiUrl } from '../api/client';
 import { subscribeToDeviceState } from '../api/connectivity';
 import { OfflineBanner } from '../components/OfflineBanner';
-import { hideToast } from '../design-system';
+import { hideToast, SheetUnderlay } from '../design-system';
 import { useProfileSync } from '../features/auth/hooks';
 import { SignInScreen } from '../features/auth/screens/SignInScreen';
 import { RootStack } from '../navigation/RootStack';
@@ -45,10 +45,10 @@ function SignedInApp() {
   useEffect(() => hideToast, []);
 
   return (
-    <View style={styles.signedInApp}>
+    <SheetUnderlay style={styles.signedInApp}>
       <OfflineBanner />
       <RootStack />
-    </View>
+    </SheetUnderlay>
   );
 }
 

@@ -26,6 +26,7 @@ export { SearchField } from './components/SearchField';
 export { SectionHeader } from './components/SectionHeader';
 export { SegmentedControl } from './components/SegmentedControl';
 export { Sheet } from './components/Sheet';
+export { SheetUnderlay } from './components/SheetUnderlay';
 export { Skeleton, SkeletonGroup, SkeletonRows } from './components/Skeleton';
 export { SwipeRow } from './components/SwipeRow';
 export { Text } from './components/Text';

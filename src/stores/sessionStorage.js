@@ -24,10 +24,11 @@ export async function restoreSession(tokenStorage) {
   endSession();
 }
 
-function writeSession(tokenStorage, { token, user, workspace }) {
+/** The iOS keychain replaces a token by deleting it first, so an unchanged one is not written. */
+function writeSession(tokenStorage, { token, user, workspace }, previousToken) {
   return token
     ? Promise.all([
-        tokenStorage.setToken(token),
+        token !== previousToken && tokenStorage.setToken(token),
         AsyncStorage.setItem(PROFILE_STORAGE_KEY, JSON.stringify({ user, workspace })),
       ])
     : Promise.all([tokenStorage.clearToken(), AsyncStorage.removeItem(PROFILE_STORAGE_KEY)]);
@@ -37,7 +38,7 @@ function writeSession(tokenStorage, { token, user, workspace }) {
 export function subscribeSessionStorage(tokenStorage) {
   return useSessionStore.subscribe((session, previousSession) => {
     if (previousSession.status !== 'restoring') {
-      writeSession(tokenStorage, session).catch((error) =>
+      writeSession(tokenStorage, session, previousSession.token).catch((error) =>
         console.warn('Writing the session failed.', error),
       );
     }

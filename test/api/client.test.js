@@ -45,6 +45,16 @@ test('converts an axios timeout to the code timeout', () => {
   expect(convertAxiosError(axiosError).code).toBe('timeout');
 });
 
+test('converts a network error after 15 s to the code timeout', async () => {
+  mockRoute('GET /home', createNetworkError);
+
+  const request = apiClient.get('/home');
+  const dateNow = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 15_000);
+
+  await expect(request).rejects.toMatchObject({ code: 'timeout' });
+  dateNow.mockRestore();
+});
+
 test('expires the session on session_expired', async () => {
   mockRoute('GET /home', createErrorResponse(401, 'session_expired'));
 

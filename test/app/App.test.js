@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { useSessionStore } from '../../src/stores/session';
+import { updateProfile, useSessionStore } from '../../src/stores/session';
 import { getUserStorageKey } from '../../src/stores/userStorage';
 import {
   buildUser,
@@ -32,6 +32,15 @@ test('updates the restored profile from the server', async () => {
   await renderApp();
 
   await waitFor(() => expect(useSessionStore.getState().workspace.name).toBe('Renamed'));
+});
+
+test('does not rewrite the keychain when only the profile changes', async () => {
+  const { services } = await renderApp();
+  const setToken = jest.spyOn(services.tokenStorage, 'setToken');
+
+  await act(async () => updateProfile({ user: buildUser(), workspace: buildWorkspace() }));
+
+  expect(setToken).not.toHaveBeenCalled();
 });
 
 test('ignores a keychain token left by an earlier install', async () => {

@@ -1,6 +1,8 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { BackHandler, Image } from 'react-native';
+import { AccessibilityInfo, BackHandler, Image } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import Toast from 'react-native-toast-message';
 
 import {
   Avatar,
@@ -8,6 +10,7 @@ import {
   ListRow,
   OptionSheet,
   Sheet,
+  SheetUnderlay,
   showToast,
   SwipeRow,
   TextField,
@@ -39,6 +42,14 @@ test('a text field counts an emoji as one character', () => {
   expect(screen.getByText('4/24')).toBeOnTheScreen();
 });
 
+test('a text field announces its error on iOS', () => {
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibilityWithOptions');
+
+  render(<TextField label="Email" value="" error="Enter your email" />);
+
+  expect(announce).toHaveBeenCalledWith('Enter your email', { queue: true });
+});
+
 test('a secure text field reveals its text on request', () => {
   render(<TextField label="Password" value="secret" isSecure />);
 
@@ -55,6 +66,22 @@ test("a sheet consumes Android's back button to close", () => {
 
   expect(handleBackPress()).toBe(true);
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  [true, 0],
+  [false, 1],
+])('with isOpen=%s, a screen reader reaches %i buttons behind a sheet', (isOpen, buttonCount) => {
+  render(
+    <>
+      <SheetUnderlay>
+        <Button label="Archive" />
+      </SheetUnderlay>
+      <Sheet isOpen={isOpen} title="Filter" onClose={jest.fn()} />
+    </>,
+  );
+
+  expect(screen.queryAllByRole('button', { name: 'Archive' })).toHaveLength(buttonCount);
 });
 
 test('an option sheet reports the chosen value and closes', () => {
@@ -96,4 +123,12 @@ test('a toast runs its action and disappears', () => {
 
   expect(onPress).toHaveBeenCalledTimes(1);
   expect(screen.queryByText('Archived')).toBeNull();
+});
+
+test('a toast appears above the keyboard', () => {
+  useKeyboardState.mockImplementationOnce((select) => select({ isVisible: true, height: 300 }));
+
+  render(<ToastHost />);
+
+  expect(screen.UNSAFE_getByType(Toast).props.bottomOffset).toBeGreaterThan(300);
 });

@@ -5,6 +5,7 @@ import { radii, spacing } from '../tokens/layout';
 import { Icon } from './Icon';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
+import { useErrorAnnouncement } from './useErrorAnnouncement';
 
 const TONE_ICONS = {
   danger: 'alert-circle-outline',
@@ -23,6 +24,7 @@ export function Notice({
   style,
 }) {
   const { foreground, tint } = useTheme().tones[tone];
+  useErrorAnnouncement(tone === 'danger' && (message ?? title));
 
   return (
     <View

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, ThemeProvider, useTheme } from '../theme';
 import { durations } from '../tokens/layout';
 import { IconButton } from './IconButton';
+import { registerOpenSheet } from './openSheets';
 import { IsInsideSheetContext } from './sheetContext';
 import { Text } from './Text';
 
@@ -52,6 +53,8 @@ function PresentedSheet({
   const requestClose = useCallback(() => onCloseRef.current?.(), []);
   // A closing sheet captures touches, so a double tap cannot confirm twice.
   const isClosing = () => onCloseRef.current === null;
+
+  useEffect(registerOpenSheet, []);
 
   useEffect(() => {
     Keyboard.dismiss();

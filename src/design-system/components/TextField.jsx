@@ -8,6 +8,7 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { TextInput } from './TextInput';
+import { useErrorAnnouncement } from './useErrorAnnouncement';
 
 /**
  * A labelled input. `characterLimit` shows a counter of code points and does
@@ -32,6 +33,7 @@ export function TextField({
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
+  useErrorAnnouncement(error);
 
   function handleFocus(event) {
     setIsFocused(true);

@@ -1,4 +1,5 @@
 import { AccessibilityInfo, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
@@ -8,7 +9,8 @@ import { Icon } from './Icon';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
 
-const TAB_BAR_CLEARANCE = 74;
+// Clears the tab bar or the message composer.
+const BOTTOM_BAR_CLEARANCE = 74;
 const DURATION_MS = 3500;
 const DURATION_WITH_ACTION_MS = 6000;
 
@@ -67,6 +69,8 @@ const toastConfig = {
 /** Renders toasts, which are dark in both themes. Mount it once, above the sheets. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  // The library avoids the keyboard on iOS only, and an edge-to-edge Android window is not resized.
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
 
   return (
     <ThemeProvider scheme="dark">
@@ -74,7 +78,8 @@ export function ToastHost() {
         type="message"
         config={toastConfig}
         topOffset={insets.top + spacing.sm}
-        bottomOffset={insets.bottom + TAB_BAR_CLEARANCE}
+        bottomOffset={Math.max(insets.bottom, keyboardHeight) + BOTTOM_BAR_CLEARANCE}
+        avoidKeyboard={false}
       />
     </ThemeProvider>
   );

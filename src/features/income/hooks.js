@@ -3,10 +3,10 @@ import { useQuery } from '@tanstack/react-query';
 
 import { createQueryKey } from '../../api/queryKeys';
 import { EMBEDDED_CONTACT } from '../../realtime/embeddedContact';
+import { compareNewestFirst } from '../../realtime/listRows';
 import { useLiveList } from '../../realtime/useLiveList';
+import { useWorkspace } from '../../stores/session';
 import { fetchAttribution, fetchIncome, fetchOrders } from './api';
-
-const INVALIDATING_EVENTS = ['order.updated', 'workspace.updated'];
 
 /** Page views and new leads do not invalidate it, so a stale result refetches on focus. */
 function usePeriodQuery(name, fetchForPeriod, period) {
@@ -16,7 +16,7 @@ function usePeriodQuery(name, fetchForPeriod, period) {
     queryKey: createQueryKey(name, period),
     queryFn: ({ signal }) => fetchForPeriod(period, signal),
     subscribed: isFocused,
-    meta: { invalidateOn: INVALIDATING_EVENTS },
+    meta: { invalidateOn: ['order.updated', 'workspace.updated'] },
   });
 }
 
@@ -28,7 +28,9 @@ export function useAttribution(period) {
   return usePeriodQuery('attribution', fetchAttribution, period);
 }
 
+/** The key includes the time zone, which decides each order's `paidOn`. */
 export function useOrders({ period, productId, isNotDownloaded }) {
+  const { timeZone } = useWorkspace();
   const filter = {
     period,
     productId: productId ?? undefined,
@@ -36,9 +38,10 @@ export function useOrders({ period, productId, isNotDownloaded }) {
   };
 
   return useLiveList({
-    queryKey: createQueryKey('orders', filter),
+    queryKey: createQueryKey('orders', filter, timeZone),
     fetchPage: (params, signal) => fetchOrders({ ...filter, ...params }, signal),
+    events: ['order.updated'],
+    compare: compareNewestFirst('paidAt'),
     embedded: [EMBEDDED_CONTACT],
-    invalidateOn: INVALIDATING_EVENTS,
   });
 }

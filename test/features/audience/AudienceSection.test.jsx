@@ -110,14 +110,14 @@ test('averages reach instead of summing it', async () => {
     within(await screen.findByLabelText('Metric')).getByRole('tab', { name: 'Reach' }),
   );
 
-  expect(screen.getByRole('slider')).toHaveAccessibleName(
+  expect(screen.getByRole('adjustable')).toHaveAccessibleName(
     /^Average daily reach chart\. 1,201\. Down 20%/,
   );
 });
 
 test('reports a missing day as a gap', async () => {
   await renderAudience();
-  const chart = await screen.findByRole('slider');
+  const chart = await screen.findByRole('adjustable');
   const event = { nativeEvent: { actionName: 'increment' } };
 
   fireEvent(chart, 'accessibilityAction', event);

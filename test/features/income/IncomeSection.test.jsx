@@ -71,7 +71,7 @@ test('shows the empty state of a period without orders', async () => {
 test('summarises the chart for screen readers', async () => {
   await renderIncome();
 
-  expect(screen.getByRole('slider')).toHaveAccessibleName(
+  expect(screen.getByRole('adjustable')).toHaveAccessibleName(
     'Net income chart. $85.00. Up 70%, vs $50.00 in the previous 30 days. Highest $92.00 on 12 Jan, lowest −$7.00 on 11 Jan.',
   );
 });
@@ -85,7 +85,7 @@ test('shows a dash when the previous period earned nothing', async () => {
 test('shows the selected day in the headline', async () => {
   await renderIncome();
 
-  fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
 

@@ -6,6 +6,7 @@ import {
   buildPage,
   createErrorResponse,
   createPendingResponse,
+  emitEvent,
   mockRoute,
   renderScreen,
 } from '../../support';
@@ -95,4 +96,32 @@ test('keeps the order of a deleted contact, without a link', async () => {
   await renderOrders(buildPage([buildOrder({ contact: null })]));
 
   expect(await screen.findByRole('button', { name: /Deleted contact/ })).toBeDisabled();
+});
+
+test("shows a buyer's new handle", async () => {
+  const order = buildOrder();
+  await renderOrders(({ query }) => buildPage(query.since ? [] : [order, buildOrder()]));
+  await screen.findAllByText('nora.bakes');
+
+  await emitEvent('contact.updated', { item: { ...order.contact, handle: 'nora.cooks' } });
+
+  expect(await screen.findByText('nora.cooks')).toBeOnTheScreen();
+});
+
+test('adds a new order without dropping the loaded ones', async () => {
+  let changedOrders = [];
+  await renderOrders(({ query }) => buildPage(query.since ? changedOrders : [buildOrder()]));
+  await screen.findByText('nora.bakes');
+  changedOrders = [buildOrder({ productName: 'Bagel course' })];
+
+  await emitEvent('order.updated', {});
+
+  expect(await screen.findByText('Bagel course')).toBeOnTheScreen();
+  expect(screen.getAllByText('nora.bakes')).toHaveLength(2);
+});
+
+test('omits a cached order that has left the period', async () => {
+  await renderOrders(buildPage([buildOrder({ paidOn: '2026-01-01' })]));
+
+  expect(await screen.findByText('No orders in this period')).toBeOnTheScreen();
 });

@@ -88,7 +88,8 @@ export function TimeSeriesChart({
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
         accessible
-        role="slider"
+        // On iOS, `role="slider"` does not set the trait that enables the step gestures.
+        accessibilityRole="adjustable"
         aria-label={`${summary} ${describeRange(points, formatValue)}`}
         aria-valuetext={selectedPoint ? describePoint(selectedPoint, formatValue) : 'Whole period'}
         accessibilityActions={ACCESSIBILITY_ACTIONS}

@@ -21,10 +21,12 @@ import { formatCount } from '../../../utils/numbers';
 import { OrderRow } from '../components/OrderRow';
 import { ProductChip, SelectChip } from '../components/SelectChip';
 import { useIncome, useOrders } from '../hooks';
-import { markDayBoundaries } from '../orderRows';
+import { markDayBoundaries, omitOrdersBefore } from '../orderRows';
 import { PERIOD_OPTIONS, PERIODS } from '../periods';
 
 const SAFE_AREA_EDGES = ['top', 'left', 'right'];
+// At the top of the list, a new order appears on screen instead of above it.
+const SCROLL_ANCHORING = { autoscrollToTopThreshold: spacing.lg };
 const NO_REFINEMENT = { productId: null, isNotDownloaded: false };
 
 /** Income has no totals by download status, so that filter has no summary. */
@@ -58,7 +60,11 @@ export function OrdersScreen({ navigation, route }) {
   const [filter, setFilter] = useState({ ...NO_REFINEMENT, period, productId });
   const orders = useOrders(filter);
   const { data: income, refetch: refetchIncome } = useIncome(filter.period);
-  const rows = useMemo(() => markDayBoundaries(orders.data ?? []), [orders.data]);
+  const startDate = income?.days[0].date;
+  const rows = useMemo(
+    () => markDayBoundaries(omitOrdersBefore(orders.data ?? [], startDate)),
+    [orders.data, startDate],
+  );
   // The last day of a period is today in the workspace's time zone.
   const today = income?.days[income.days.length - 1].date;
 
@@ -110,6 +116,7 @@ export function OrdersScreen({ navigation, route }) {
         data={rows}
         renderItem={renderRow}
         contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
         onRefresh={refetchIncome}
         errorTitle="Couldn't load your orders"
         skeleton={
