@@ -113,12 +113,12 @@ def _consume_message(
 
     if email := find_email_address(message.text):
         _cancel_email_requests(conversation, queued_messages)
-        _accept_email(conversation, message, email, [*waiting_runs, *filter(None, [new_run])])
+        _accept_email(
+            conversation, message, email, [*waiting_runs, new_run] if new_run else waiting_runs
+        )
         return True
     if is_reply_window_open(conversation):
-        for queued_message in queued_messages:
-            # In an open window, a private reply can skip the hourly limit as an ordinary DM.
-            queued_message.comment_id = None
+        _convert_private_replies(conversation, queued_messages)
     if automation is not None and new_run is not None:
         queue_step(conversation, automation, AutomationStep.OPENING)
         return True
@@ -148,6 +148,16 @@ def _cancel_email_requests(conversation: Conversation, queued_messages: Sequence
             mark_failed(conversation, message, FailureCode.CANCELLED)
 
 
+def _convert_private_replies(
+    conversation: Conversation, queued_messages: Sequence[Message]
+) -> None:
+    """In an open window, a private reply goes out as an ordinary DM, with no hourly limit."""
+    for message in queued_messages:
+        if message.comment_id is not None:
+            message.comment_id = None
+            queue_message(conversation, message)
+
+
 def _accept_email(
     conversation: Conversation, message: Message, email: str, runs: Sequence[AutomationRun]
 ) -> None:
@@ -164,8 +174,10 @@ def _accept_email(
 
 
 def _remind_once(conversation: Conversation, message: Message, run: AutomationRun) -> None:
-    # A late delivery of a message from before the run is not an answer to its opening DM.
-    if run.is_reminded or message.sent_at < run.created_at:
+    precedes_opening = message.sent_at < run.created_at
+    last_reply_at = conversation.last_reply_at
+    has_manual_reply = last_reply_at is not None and last_reply_at > run.created_at
+    if run.is_reminded or precedes_opening or has_manual_reply:
         return
     run.is_reminded = True
     automation = db.session.get_one(Automation, run.automation_id)

@@ -67,6 +67,9 @@ def queue_message(conversation: Conversation, message: Message) -> None:
 
 def mark_sent(conversation: Conversation, message: Message, external_id: str) -> None:
     message.external_id = external_id
+    if message.comment_id is not None and message.claimed_at is not None:
+        # A private reply may have been queued hours ago.
+        message.sent_at = message.claimed_at
     _finish_sending(conversation, message, MessageStatus.SENT, failure_code=None)
     save_message_event(conversation.contact, message)
 

@@ -15,6 +15,7 @@ from leadlight.inbox.conversations import (
 from leadlight.inbox.messages import add_message, find_message, mark_failed, queue_message
 from leadlight.inbox.models import (
     AutomationState,
+    AutomationStep,
     Conversation,
     Direction,
     FailureCode,
@@ -55,11 +56,19 @@ def retry_message(caller: Caller, message_id: UUID, request: MessageRetry) -> Me
     message = require_found(find_message(Message.id == message_id), "Message")
     if message.status != MessageStatus.FAILED:
         return _load_response(message)
-    is_stopped = conversation.automation_state == AutomationState.STOPPED
-    if message.automation_step is not None and is_stopped:
-        raise ApiError(409, "not_retryable", "The automation of this message is stopped")
+    if message.automation_step is not None:
+        _prepare_automated_retry(conversation, message)
     connection = db.session.get(SocialConnection, caller.workspace_id)
     return _submit_message(conversation, message, connection, request)
+
+
+def _prepare_automated_retry(conversation: Conversation, message: Message) -> None:
+    is_follow_up = message.automation_step == AutomationStep.FOLLOW_UP
+    if is_follow_up and conversation.automation_state == AutomationState.NONE:
+        conversation.automation_state = AutomationState.RUNNING
+    is_running = conversation.automation_state == AutomationState.RUNNING
+    if not is_running or message.failure_code == FailureCode.CANCELLED:
+        raise ApiError(409, "not_retryable", "The automation no longer needs this message")
 
 
 def _submit_message(
@@ -74,7 +83,7 @@ def _submit_message(
     if failure_code is not None:
         mark_failed(conversation, message, failure_code)
         commit_changes()
-        raise _describe_failure(failure_code)
+        raise ApiError(409, failure_code, f"The message was stored as failed: {failure_code}")
     is_running = conversation.automation_state == AutomationState.RUNNING
     if is_running and message.automation_step is None:
         if not request.stop_automation:
@@ -84,10 +93,6 @@ def _submit_message(
     commit_changes()
     enqueue_task(send_queued_messages, str(conversation.id))
     return response
-
-
-def _describe_failure(failure_code: FailureCode) -> ApiError:
-    return ApiError(409, failure_code, f"The message was stored as failed: {failure_code}")
 
 
 def _load_response(message: Message) -> MessageResponse:

@@ -44,8 +44,6 @@ def record_send_success(conversation: Conversation, message: Message, external_i
         return
     if other_message := find_message_by_external_id(message.workspace_id, external_id):
         _release_external_id(conversation, other_message)
-    if message.comment_id is not None:
-        message.sent_at = message.claimed_at or message.sent_at
     apply_early_change(message, external_id)
     mark_sent(conversation, message, external_id)
 
