@@ -35,7 +35,7 @@ function getCanvasStrokes({ x, y, payload }) {
 }
 
 /** Creates the smallest layer that contains `strokes`, given in canvas coordinates. */
-export function createDrawingLayer(strokes) {
+function createDrawingLayer(strokes) {
   const { left, top, right, bottom } = getStrokeBounds(strokes);
   return createLayer(
     'drawing',

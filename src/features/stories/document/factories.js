@@ -2,7 +2,7 @@ import uuid from 'react-native-uuid';
 
 import { CANVAS_ASPECT_RATIO, DEFAULT_BACKGROUND, MAX_LAYER_SCALE, SCHEMA_VERSION } from './format';
 
-export const DEFAULT_TEXT_STYLE = {
+const DEFAULT_TEXT_STYLE = {
   fontIndex: 0,
   color: '#FFFFFF',
   alignment: 'center',

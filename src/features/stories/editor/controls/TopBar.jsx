@@ -42,9 +42,7 @@ export function ToolButtons({ tools }) {
 }
 
 export function DoneButton({ onPress }) {
-  return (
-    <Button label="Done" variant="secondary" size="small" style={styles.done} onPress={onPress} />
-  );
+  return <Button label="Done" size="small" style={styles.done} onPress={onPress} />;
 }
 
 const styles = StyleSheet.create({
