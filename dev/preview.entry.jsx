@@ -2,6 +2,7 @@ import { AppRegistry, TextInput } from 'react-native';
 
 import appConfig from '../app.json';
 import { App } from '../src/app/App';
+import { browserPasskeys } from './stand-ins/browserPasskeys';
 import { FakePasskeys } from './stand-ins/FakePasskeys';
 import { FakePushService } from './stand-ins/FakePushService';
 import { FakeTokenStorage } from './stand-ins/FakeTokenStorage';
@@ -22,8 +23,14 @@ document.body.addEventListener('scroll', resetSheetContainerScroll, { capture: t
 
 const doNothing = () => {};
 
+// An account that was set up in the web console signs in at `/?passkeys=browser`.
+const passkeys =
+  new URLSearchParams(location.search).get('passkeys') === 'browser'
+    ? browserPasskeys
+    : new FakePasskeys(() => localStorage.getItem('leadlight.dev.passkey'));
+
 const services = {
-  passkeys: new FakePasskeys(() => localStorage.getItem('leadlight.dev.passkey')),
+  passkeys,
   tokenStorage: new FakeTokenStorage(),
   haptics: {
     playSelection: doNothing,
@@ -32,6 +39,7 @@ const services = {
     playError: doNothing,
   },
   push: new FakePushService(),
+  systemAppearance: { setScheme: doNothing },
   splashScreen: { hide: doNothing },
   ...storyServices,
 };

@@ -109,6 +109,7 @@ function printSummary() {
     console.log(`  Email:    ${accounts.users.owner.email}`);
     console.log(`  Password: ${accounts.password}`);
     console.log(`  API:      ${stack.apiUrl}`);
+    console.log(`  Console:  http://localhost:${stack.environment.API_PORT}/dev/console`);
   }
   console.log('Press Ctrl-C to stop.\n');
 }

@@ -1,6 +1,5 @@
 """Users and workspaces that the test logins can open."""
 
-import base64
 import secrets
 from datetime import timedelta
 from functools import cache
@@ -20,6 +19,7 @@ from leadlight.accounts.models import (
 )
 from leadlight.accounts.passwords import hash_password
 from leadlight.accounts.sessions import create_session
+from leadlight.accounts.shop_connection import generate_webhook_secret
 from leadlight.automations.models import Automation
 from leadlight.clock import get_current_time
 from leadlight.config import get_settings
@@ -121,5 +121,5 @@ def _connect_accounts(workspace: Workspace) -> None:
             last_synced_at=now,
         )
     )
-    secret = f"whsec_{base64.b64encode(secrets.token_bytes(24)).decode()}"
+    secret = generate_webhook_secret()
     db.session.add(ShopConnection(workspace_id=workspace.id, webhook_secret=secret))

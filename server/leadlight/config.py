@@ -1,10 +1,12 @@
 """Settings, read from the environment. `.env.example` describes each one."""
 
+import re
 from pathlib import Path
-from typing import Annotated
+from typing import Annotated, Literal
+from urllib.parse import urlsplit
 
 from flask import current_app
-from pydantic import AfterValidator, BeforeValidator, Field
+from pydantic import AfterValidator, BeforeValidator, Field, ValidationInfo, field_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 from sqlalchemy import URL, make_url
 
@@ -15,6 +17,11 @@ def _split_commas(value: str | list[str]) -> list[str]:
     return [item.strip() for item in value.split(",") if item.strip()]
 
 
+def get_origin(url: str) -> str:
+    parts = urlsplit(url)
+    return f"{parts.scheme}://{parts.netloc}"
+
+
 CommaSeparated = Annotated[list[str], NoDecode, BeforeValidator(_split_commas)]
 BaseUrl = Annotated[str, AfterValidator(lambda url: url.rstrip("/"))]
 
@@ -22,14 +29,15 @@ BaseUrl = Annotated[str, AfterValidator(lambda url: url.rstrip("/"))]
 class Settings(BaseSettings):
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 
-    database_url: str
-    redis_url: str
+    database_url: str = Field(pattern=r"^postgres(ql)?(\+psycopg)?://")
+    redis_url: str = Field(pattern=r"^rediss?://")
     redis_key_prefix: str = "leadlight"
     secret_key: str = Field(min_length=32)
     encryption_key: str = Field(min_length=32)
     public_url: BaseUrl
     media_directory: Path
-    trusted_proxy_count: int = 0
+    trusted_proxy_count: int = Field(default=0, ge=0)
+    log_level: Literal["INFO", "WARNING", "ERROR"] = "INFO"
 
     passkey_rp_id: str
     passkey_extra_origins: CommaSeparated = []
@@ -55,6 +63,33 @@ class Settings(BaseSettings):
     vision_model_url: BaseUrl | None = None
     vision_model_name: str | None = None
     vision_model_api_key: str | None = None
+
+    @field_validator("public_url")
+    @classmethod
+    def require_secure_origin(cls, url: str) -> str:
+        if not re.fullmatch(r"(https://[^/?#]+|http://localhost(:\d+)?)", url):
+            raise ValueError("must be an https:// address without a path")
+        return url.lower()
+
+    @field_validator("passkey_rp_id")
+    @classmethod
+    def require_public_domain(cls, rp_id: str, info: ValidationInfo) -> str:
+        public_url = info.data.get("public_url")
+        if public_url and not f".{urlsplit(public_url).hostname}".endswith(f".{rp_id}"):
+            raise ValueError("must be the host of PUBLIC_URL or a parent domain of it")
+        return rp_id
+
+    @field_validator("android_certificate_fingerprints")
+    @classmethod
+    def normalize_fingerprints(cls, fingerprints: list[str]) -> list[str]:
+        digests = [fingerprint.replace(":", "") for fingerprint in fingerprints]
+        if not all(re.fullmatch(r"[0-9A-Fa-f]{64}", digest) for digest in digests):
+            raise ValueError("each fingerprint must be a SHA-256 digest in hexadecimal")
+        return [bytes.fromhex(digest).hex(":").upper() for digest in digests]
+
+    @property
+    def uses_https(self) -> bool:
+        return self.public_url.startswith("https://")
 
     @property
     def sqlalchemy_url(self) -> URL:

@@ -1,12 +1,20 @@
 """API errors. Every error response is `{"error": {"code", "message", "fields"?}}`."""
 
+import logging
 from typing import TypeVar
 
 from apiflask import APIFlask, HTTPError
 from apiflask.types import ResponseReturnValueType
+from flask import Response, make_response
 from pydantic import BaseModel
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+
+logger = logging.getLogger(__name__)
 
 Row = TypeVar("Row")
+
+DATABASE_OUTAGE_ERRORS = (OperationalError, PoolTimeoutError)
 
 CODES_BY_STATUS = {
     400: "bad_request",
@@ -81,7 +89,21 @@ def render_error(error: HTTPError) -> ResponseReturnValueType:
     return body, error.status_code, error.headers
 
 
+def report_database_outage(error: Exception) -> ApiError:
+    """Log `error` and return its response. The lines after the first can quote SQL or a row."""
+    logger.error("The database is unavailable: %s", str(error).partition("\n")[0])
+    outage = ApiError(503, "service_unavailable", "The database is unavailable; retry shortly")
+    outage.headers = {"Retry-After": "5"}
+    return outage
+
+
+def _render_database_outage(error: Exception) -> Response:
+    return make_response(render_error(report_database_outage(error)))
+
+
 def register_error_handling(app: APIFlask) -> None:
     app.config["HTTP_ERROR_SCHEMA"] = ERROR_JSON_SCHEMA
     app.config["VALIDATION_ERROR_SCHEMA"] = ERROR_JSON_SCHEMA
     app.error_processor(render_error)
+    for error_class in DATABASE_OUTAGE_ERRORS:
+        app.register_error_handler(error_class, _render_database_outage)

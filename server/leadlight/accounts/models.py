@@ -20,6 +20,13 @@ class SocialStatus(StrEnum):
     ACCESS_DENIED = auto()
 
 
+class TokenPurpose(StrEnum):
+    INVITATION = auto()
+    PASSWORD_RESET = auto()
+    RECOVERY = auto()
+    OAUTH_STATE = auto()
+
+
 class Workspace(Model):
     __tablename__ = "workspaces"
 
@@ -68,6 +75,23 @@ class SignInChallenge(Model):
     expires_at: Mapped[datetime]
 
 
+class SingleUseToken(Model):
+    """The secret in an emailed link, or an OAuth state. Deleted when it is used."""
+
+    __tablename__ = "single_use_tokens"
+
+    id: Mapped[PrimaryKey]
+    secret_hash: Mapped[bytes] = mapped_column(unique=True)
+    purpose: Mapped[TokenPurpose]
+    email: Mapped[str] = mapped_column(index=True)
+    workspace_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("workspaces.id", ondelete="CASCADE")
+    )
+    # The WebAuthn challenge of the link's page, which expires and is consumed with the token.
+    challenge: Mapped[bytes]
+    expires_at: Mapped[datetime]
+
+
 class UserSession(Model):
     """A signed-in device. Deleting the row revokes its token."""
 
@@ -101,6 +125,8 @@ class SocialConnection(Model):
     status: Mapped[SocialStatus] = mapped_column(default=SocialStatus.CONNECTED)
     last_event_at: Mapped[datetime | None]
     last_synced_at: Mapped[datetime | None]
+    # The next attempt to import recent conversations, or None once they are imported.
+    backfill_due_at: Mapped[datetime | None]
     created_at: Mapped[CreatedAt]
 
 

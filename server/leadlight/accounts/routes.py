@@ -18,6 +18,9 @@ from leadlight.accounts.schemas import (
 
 sign_in_blueprint = APIBlueprint("sign_in", __name__)
 blueprint = create_authenticated_blueprint("accounts")
+mail_blueprint = APIBlueprint(
+    "account_mail", __name__, enable_openapi=False, template_folder="templates"
+)
 
 
 def _get_challenge_token() -> str:

@@ -2,17 +2,37 @@ from datetime import datetime
 from typing import Annotated, Any, Literal
 from uuid import UUID
 
-from pydantic import ConfigDict, Field
+from pydantic import ConfigDict, Field, Json
 
 from leadlight.accounts.models import Role, SocialStatus
 from leadlight.schemas import EmailAddress, RequestSchema, ResponseSchema, limit_text
 
 WORKSPACE_NAME_MAX_LENGTH = 60
+USER_NAME_MAX_LENGTH = 60
+PASSWORD_MIN_LENGTH = 12
+PASSWORD_MAX_LENGTH = 1024
 
 
-class PasswordRequest(RequestSchema):
+class EmailRequest(RequestSchema):
     email: EmailAddress
-    password: str = Field(min_length=1, max_length=1024)
+
+
+class PasswordRequest(EmailRequest):
+    password: str = Field(min_length=1, max_length=PASSWORD_MAX_LENGTH)
+
+
+class PasskeyForm(RequestSchema):
+    """A web form whose `credential` field holds a WebAuthn credential as JSON text."""
+
+    credential: Json[dict[str, Any]]
+
+
+class NewCredentials(PasskeyForm):
+    password: str = Field(min_length=PASSWORD_MIN_LENGTH, max_length=PASSWORD_MAX_LENGTH)
+
+
+class InvitationAcceptance(NewCredentials):
+    name: Annotated[str, limit_text(USER_NAME_MAX_LENGTH)]
 
 
 class ChallengeResponse(ResponseSchema):

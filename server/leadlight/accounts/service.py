@@ -6,6 +6,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from leadlight.accounts.connections import CONNECTION
 from leadlight.accounts.models import ShopConnection, SocialConnection, User, UserSession, Workspace
 from leadlight.accounts.schemas import MeResponse, SessionResponse, WorkspaceResponse
 from leadlight.accounts.sessions import create_session, revoke_sessions
@@ -39,6 +40,13 @@ def _load_workspaces(workspace_ids: Collection[UUID]) -> list[WorkspaceResponse]
 
 
 WORKSPACE = EntityType("workspace", "workspace.updated", _load_workspaces)
+
+
+def commit_connection_change(workspace_id: UUID) -> None:
+    """The workspace's row names its connections, so both entities change."""
+    record_change(workspace_id, CONNECTION, workspace_id)
+    record_change(workspace_id, WORKSPACE, workspace_id)
+    commit_changes()
 
 
 def finish_sign_in(challenge_token: str, credential: dict[str, Any]) -> SessionResponse:

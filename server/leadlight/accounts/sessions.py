@@ -20,7 +20,7 @@ from leadlight.extensions import socketio
 
 SESSION_LIFETIME = timedelta(days=30)
 
-TokenPurpose = Literal["challenge", "session"]
+JwtPurpose = Literal["challenge", "session"]
 
 SELECT_CALLERS = (
     select(
@@ -40,14 +40,14 @@ SELECT_CALLERS = (
 _SELECT_CALLER = SELECT_CALLERS.where(UserSession.id == bindparam("session_id"))
 
 
-def encode_token(purpose: TokenPurpose, row_id: UUID, lifetime: timedelta) -> str:
+def encode_token(purpose: JwtPurpose, row_id: UUID, lifetime: timedelta) -> str:
     token: str = create_access_token(
         str(row_id), expires_delta=lifetime, additional_claims={"purpose": purpose}
     )
     return token
 
 
-def decode_token_subject(token: str, purpose: TokenPurpose) -> UUID | None:
+def decode_token_subject(token: str, purpose: JwtPurpose) -> UUID | None:
     """Return the row ID in `token`, or None if it is invalid, expired or has another purpose."""
     try:
         claims = decode_token(token)
@@ -56,18 +56,42 @@ def decode_token_subject(token: str, purpose: TokenPurpose) -> UUID | None:
     return UUID(claims["sub"]) if claims.get("purpose") == purpose else None
 
 
-def create_session(user_id: UUID) -> str:
-    """Add a session to the current transaction and return its token."""
-    session = UserSession(user_id=user_id, expires_at=get_current_time() + SESSION_LIFETIME)
+def add_session(user_id: UUID, lifetime: timedelta) -> UUID:
+    """Add a session to the current transaction and return its ID."""
+    session = UserSession(user_id=user_id, expires_at=get_current_time() + lifetime)
     db.session.add(session)
     db.session.flush()
-    return encode_token("session", session.id, SESSION_LIFETIME)
+    return session.id
+
+
+def create_session(user_id: UUID) -> str:
+    """Add an API session to the current transaction and return its token."""
+    return encode_token("session", add_session(user_id, SESSION_LIFETIME), SESSION_LIFETIME)
+
+
+def count_sessions(user_id: UUID) -> int:
+    return db.session.scalars(
+        select(func.count()).where(
+            UserSession.user_id == user_id, UserSession.expires_at > get_current_time()
+        )
+    ).one()
+
+
+def find_session_user(session_id: UUID) -> User | None:
+    """Unlike `find_session_caller`, also find a user who has no workspace."""
+    return db.session.scalar(
+        select(User)
+        .join(UserSession)
+        .where(UserSession.id == session_id, UserSession.expires_at > get_current_time())
+    )
 
 
 def find_caller(token: str) -> Caller | None:
     session_id = decode_token_subject(token, "session")
-    if session_id is None:
-        return None
+    return None if session_id is None else find_session_caller(session_id)
+
+
+def find_session_caller(session_id: UUID) -> Caller | None:
     parameters = {"session_id": session_id, "now": get_current_time()}
     row = db.session.execute(_SELECT_CALLER, parameters).mappings().first()
     return None if row is None else Caller(**row)

@@ -1,0 +1,13 @@
+{% extends "console/entry_layout.html" %}
+{% block title %}Sign in{% endblock %}
+{% block introduction %}Manage your connections, automations and team.{% endblock %}
+{% block content %}
+  <form method="post" class="stack">
+    {{ ui.csrf_field() }}
+    {{ ui.notice(form.error) }}
+    {{ ui.field(form, "email", "Email", inputmode="email", autocomplete="username", autocapitalize="none", spellcheck="false") }}
+    {{ ui.field(form, "password", "Password", type="password", autocomplete="current-password") }}
+    <button class="button primary">Continue</button>
+  </form>
+  <a class="text-button" href="{{ url_for('console.links.request_password_reset') }}">Forgot your password?</a>
+{% endblock %}
