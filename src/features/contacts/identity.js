@@ -5,6 +5,10 @@ export function hasInstagramAccount({ handle, conversationId }) {
   return Boolean(handle || conversationId);
 }
 
+export function canMergeContacts(first, second) {
+  return !(hasInstagramAccount(first) && hasInstagramAccount(second));
+}
+
 /** Returns `email` in the form that the server stores. */
 export function normalizeEmail(email) {
   return email.normalize('NFKC').trim().toLowerCase();

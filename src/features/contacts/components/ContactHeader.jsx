@@ -46,6 +46,7 @@ export function ContactHeader({ contact, isTitleVisible, onEdit, onOpenConversat
   return (
     <>
       <BackHeader
+        hasBorder={isTitleVisible}
         onBack={navigation.goBack}
         actions={
           <>

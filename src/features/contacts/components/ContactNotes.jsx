@@ -3,15 +3,17 @@ import { StyleSheet, View } from 'react-native';
 import uuid from 'react-native-uuid';
 
 import { useIsOnline } from '../../../api/connectivity';
+import { getErrorMessage } from '../../../api/errorMessages';
 import { useNow } from '../../../api/serverClock';
 import { NextPageStatus } from '../../../components/PagedList';
-import { QueryStates } from '../../../components/QueryStates';
 import {
   Button,
   Card,
   Divider,
   Icon,
+  Notice,
   Pressable,
+  radii,
   SectionHeader,
   Skeleton,
   SkeletonGroup,
@@ -72,6 +74,42 @@ function NoteList({ list, onOpenNote }) {
   );
 }
 
+/** One-line states, unlike those of `QueryStates`, keep the timeline in the viewport. */
+function NotesContent({ list, onOpenNote }) {
+  if (list.data?.length > 0) {
+    return <NoteList list={list} onOpenNote={onOpenNote} />;
+  }
+  if (list.data) {
+    return (
+      <Card style={styles.empty}>
+        <Icon name="note-edit-outline" color="textTertiary" />
+        <Text variant="secondary" color="textTertiary" style={styles.emptyText}>
+          No notes yet. Add one for your team.
+        </Text>
+      </Card>
+    );
+  }
+  if (list.isPaused) {
+    return <Notice tone="neutral" message="Notes will load when you're back online." />;
+  }
+  if (list.error) {
+    return (
+      <Notice
+        tone="warning"
+        title="Couldn't load notes"
+        message={getErrorMessage(list.error)}
+        actionLabel="Retry"
+        onAction={() => list.refetch()}
+      />
+    );
+  }
+  return (
+    <SkeletonGroup label="Loading notes">
+      <Skeleton height={54} radius={radii.card} />
+    </SkeletonGroup>
+  );
+}
+
 /** `onOpenNote(note)` receives a stored note, or a blank one with `isNew`. */
 export function ContactNotes({ list, onOpenNote }) {
   const isOnline = useIsOnline();
@@ -85,31 +123,7 @@ export function ContactNotes({ list, onOpenNote }) {
         isActionDisabled={!isOnline}
         onAction={openNewNote}
       />
-      <QueryStates
-        query={list}
-        isCompact
-        errorTitle="Couldn't load notes"
-        skeleton={
-          <SkeletonGroup label="Loading notes">
-            <Skeleton height={54} radius={18} />
-          </SkeletonGroup>
-        }
-        empty={
-          <Card
-            disabled={!isOnline}
-            disabledStyle={null}
-            onPress={openNewNote}
-            style={styles.empty}
-          >
-            <Icon name="note-edit-outline" color="textTertiary" />
-            <Text variant="secondary" color="textTertiary" style={styles.emptyText}>
-              No notes yet. Only your team sees them.
-            </Text>
-          </Card>
-        }
-      >
-        {() => <NoteList list={list} onOpenNote={onOpenNote} />}
-      </QueryStates>
+      <NotesContent list={list} onOpenNote={onOpenNote} />
     </>
   );
 }

@@ -5,6 +5,8 @@ import { Avatar, Icon, Pressable, spacing, Text } from '../../../design-system';
 import { getContactAvatarProps } from '../../../utils/names';
 import { describeContact } from '../identity';
 
+const MAX_LARGE_TITLE_LENGTH = 16;
+
 export function ContactProfile({ contact, onEdit }) {
   const isOnline = useIsOnline();
   const { title, details } = describeContact(contact);
@@ -20,7 +22,12 @@ export function ContactProfile({ contact, onEdit }) {
       <Avatar {...getContactAvatarProps(contact)} size={68} />
       <View style={styles.texts}>
         <View style={styles.titleRow}>
-          <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+          <Text
+            role="heading"
+            variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'figureSmall' : 'heading'}
+            numberOfLines={2}
+            style={styles.title}
+          >
             {title}
           </Text>
           {isOnline && <Icon name="pencil-outline" size={16} color="textTertiary" />}
@@ -44,5 +51,5 @@ const styles = StyleSheet.create({
   profile: { flexDirection: 'row', alignItems: 'center', gap: 14, marginBottom: spacing.lg },
   texts: { flex: 1, gap: 1 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, minWidth: 0 },
 });

@@ -16,17 +16,25 @@ import { formatDate } from '../../../utils/dates';
 import { formatRoundedMoney } from '../../../utils/money';
 import { formatNumber } from '../../../utils/numbers';
 import { LEAD_SOURCES } from '../../leads/leadSources';
+import { describeLeadSource } from '../../leads/leadText';
 import { useMoveLeads } from '../../leads/useMoveLeads';
 import { StagePickerSheet } from '../../stages/components/StagePickerSheet';
 import { useStage } from '../../stages/hooks';
 import { getStageTone } from '../../stages/stageTone';
+
+const MAX_LARGE_VALUE_LENGTH = 14;
 
 function Stat({ label, value, color, icon, container: Container = View, style, ...props }) {
   const styles = useStyles();
 
   return (
     <Container accessible aria-label={`${label}: ${value}`} style={[styles.stat, style]} {...props}>
-      <Text variant="figureSmall" align="center" numberOfLines={2} style={color && { color }}>
+      <Text
+        variant={value.length > MAX_LARGE_VALUE_LENGTH ? 'label' : 'figureSmall'}
+        align="center"
+        numberOfLines={2}
+        style={color && { color }}
+      >
         {value}
       </Text>
       <View style={styles.label}>
@@ -74,8 +82,7 @@ function getSource({ lead, orderCount }) {
   if (!lead) {
     return { icon: 'store-outline', label: orderCount > 0 ? 'Bought directly' : 'Your website' };
   }
-  const { icon, label } = LEAD_SOURCES[lead.source];
-  return { icon, label: lead.keyword ? `${label} · ${lead.keyword}` : label };
+  return { icon: LEAD_SOURCES[lead.source].icon, label: describeLeadSource(lead) };
 }
 
 export function ContactStats({ contact }) {
@@ -100,10 +107,10 @@ export function ContactStats({ contact }) {
       </View>
       <Divider />
       <View style={styles.footer}>
-        <View accessible aria-label={`Source: ${source.label}`} style={styles.source}>
+        <View style={styles.source}>
           <Icon name={source.icon} size={14} color="textSecondary" />
           <Text variant="caption" weight="medium" color="textSecondary" style={styles.sourceLabel}>
-            {source.label}
+            {`Source: ${source.label}`}
           </Text>
         </View>
         <Text variant="caption" color="textTertiary">

@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PagedList } from '../../../components/PagedList';
 import { Chip, ChipRow, EmptyState, SectionHeader, spacing } from '../../../design-system';
@@ -29,6 +30,7 @@ function TimelineFilters({ selectedFilter, onSelect }) {
 
 /** The screen's scroll view: `children`, then the filter chips and the paged events. */
 export function ContactTimeline({ contactId, onOpenConversation, onScroll, onRefresh, children }) {
+  const insets = useSafeAreaInsets();
   const [filter, setFilter] = useState(ALL_EVENTS_FILTER);
   const [minHeight, setMinHeight] = useState(0);
   const viewportBottomRef = useRef(0);
@@ -67,7 +69,7 @@ export function ContactTimeline({ contactId, onOpenConversation, onScroll, onRef
         </View>
       }
       maintainVisibleContentPosition={SCROLL_POSITION_OPTIONS}
-      contentContainerStyle={{ minHeight }}
+      contentContainerStyle={{ minHeight, paddingBottom: insets.bottom + spacing.lg }}
       onScroll={handleScroll}
       onRefresh={onRefresh}
     />

@@ -6,7 +6,9 @@ import { useIsOnline } from '../../../api/connectivity';
 import { getErrorMessage } from '../../../api/errorMessages';
 import { FormSheet } from '../../../components/FormSheet';
 import { Button, FormTextField, Notice } from '../../../design-system';
+import { getContactDisplayName } from '../../../utils/names';
 import { CONTACT_ERROR_MESSAGES, useUpdateContact } from '../contactMutations';
+import { canMergeContacts } from '../identity';
 import { contactSchema, getChangedFields, INVALID_EMAIL_MESSAGE } from '../schemas';
 import { MergeSheet } from './MergeSheet';
 
@@ -23,11 +25,21 @@ export function EditContactSheet({ contact, onMerged, onClose }) {
     defaultValues: initialValues,
   });
 
+  function handleEmailInUse(emailHolder, name) {
+    if (canMergeContacts(contact, emailHolder)) {
+      setPendingMerge({ emailHolder, name });
+    } else {
+      setError('email', {
+        message: `${getContactDisplayName(emailHolder)} already has this email. ${ERROR_MESSAGES.both_have_instagram}`,
+      });
+    }
+  }
+
   const submitForm = handleSubmit((values) => {
     const changes = getChangedFields(initialValues, values);
     updateContact(changes, {
       onSuccess: ({ emailHolder }) =>
-        emailHolder ? setPendingMerge({ emailHolder, name: changes.name }) : onClose(),
+        emailHolder ? handleEmailInUse(emailHolder, changes.name) : onClose(),
       onError: (saveError) => {
         if (saveError.fields.email) {
           setError('email', { message: getErrorMessage(saveError, ERROR_MESSAGES) });
@@ -77,7 +89,6 @@ export function EditContactSheet({ contact, onMerged, onClose }) {
         {...pendingMerge}
         contact={contact}
         onMerged={handleMerged}
-        onLeave={onClose}
         onClose={() => setPendingMerge(null)}
       />
     </>

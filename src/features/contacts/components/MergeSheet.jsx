@@ -10,31 +10,27 @@ import {
   ListRow,
   Notice,
   showToast,
-  Text,
 } from '../../../design-system';
 import { ROUTES } from '../../../navigation/routes';
 import { useWorkspace } from '../../../stores/session';
 import { formatRoundedMoney } from '../../../utils/money';
 import { getContactAvatarProps, getContactDisplayName } from '../../../utils/names';
 import { CONTACT_ERROR_MESSAGES, useMergeContact } from '../contactMutations';
-import { hasInstagramAccount } from '../identity';
+import { canMergeContacts } from '../identity';
 
 function MergeCandidate({ contact }) {
   const workspace = useWorkspace();
   const displayName = getContactDisplayName(contact);
+  const detail = [contact.email, contact.name].find((text) => text && text !== displayName);
+  const lifetimeValue =
+    contact.lifetimeValueMinor > 0 &&
+    `${formatRoundedMoney(contact.lifetimeValueMinor, workspace)} lifetime value`;
 
   return (
     <ListRow
       leading={<Avatar {...getContactAvatarProps(contact)} size={40} />}
       title={displayName}
-      subtitle={[contact.email, contact.name].find((text) => text && text !== displayName)}
-      trailing={
-        contact.lifetimeValueMinor > 0 && (
-          <Text variant="figureSmall">
-            {formatRoundedMoney(contact.lifetimeValueMinor, workspace)}
-          </Text>
-        )
-      }
+      subtitle={[detail, lifetimeValue].filter(Boolean).join(' · ')}
     />
   );
 }
@@ -71,12 +67,11 @@ function MergeConfirmation({ contact, emailHolder, name, onMerged, onClose }) {
   );
 }
 
-function MergeRefusal({ emailHolder, onLeave, onClose }) {
+function MergeRefusal({ emailHolder, onClose }) {
   const navigation = useNavigation();
 
   function handleViewHolder() {
     onClose();
-    onLeave?.();
     navigation.navigate(ROUTES.CONTACT, { contactId: emailHolder.id }, { pop: true });
   }
 
@@ -99,7 +94,6 @@ function MergeRefusal({ emailHolder, onLeave, onClose }) {
 /**
  * Offers to merge `contact` with `emailHolder`, and is closed while that is null. `name`, if given,
  * is saved too. `onMerged(contact)` receives the remaining contact, which may be either one.
- * `onLeave()` is called before the holder's screen opens.
  */
 export function MergeSheet(props) {
   const { contact, emailHolder } = props;
@@ -107,9 +101,9 @@ export function MergeSheet(props) {
   if (!emailHolder) {
     return null;
   }
-  return hasInstagramAccount(contact) && hasInstagramAccount(emailHolder) ? (
-    <MergeRefusal {...props} />
-  ) : (
+  return canMergeContacts(contact, emailHolder) ? (
     <MergeConfirmation {...props} />
+  ) : (
+    <MergeRefusal {...props} />
   );
 }

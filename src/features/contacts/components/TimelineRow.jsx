@@ -48,7 +48,7 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     width: 2,
     marginVertical: spacing.xs,
     borderRadius: radii.full,
-    backgroundColor: colors.border,
+    backgroundColor: colors.borderStrong,
   },
   texts: { flex: 1, justifyContent: 'center', paddingBottom: spacing.xxl - spacing.xxs },
   titleRow: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.md },

@@ -18,6 +18,8 @@ import { useIsRemovingContact } from '../contactMutations';
 import { useContact } from '../hooks';
 import { useNotes } from '../noteHooks';
 
+// The list scrolls under the bottom inset.
+const SCREEN_EDGES = ['top', 'left', 'right'];
 // The scroll offset at which the profile's name has left the viewport.
 const TITLE_SCROLL_OFFSET = 40;
 
@@ -83,7 +85,7 @@ export function ContactScreen({ navigation, route }) {
   );
 
   return (
-    <Screen>
+    <Screen edges={SCREEN_EDGES}>
       {!query.data && <BackHeader onBack={navigation.goBack} />}
       <QueryStates
         query={query}

@@ -1,8 +1,9 @@
 import { useEffect, useRef } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PagedList } from '../../../components/PagedList';
-import { EmptyState, SectionHeader, useTheme } from '../../../design-system';
+import { EmptyState, SectionHeader, spacing, useTheme } from '../../../design-system';
 import { SearchResultRow } from './SearchResultRow';
 
 // Anchoring to a row would scroll to it when the next results contain it too.
@@ -27,6 +28,7 @@ function NoResults({ resultText }) {
 /** `search` is the result of `useContactSearch`. */
 export function SearchResults({ search }) {
   const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
   const listRef = useRef(null);
   const { data: rows, resultText } = search;
 
@@ -61,6 +63,7 @@ export function SearchResults({ search }) {
           </SectionHeader>
         )
       }
+      contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
       maintainVisibleContentPosition={SCROLL_POSITION_OPTIONS}
     />
   );
