@@ -35,7 +35,8 @@ export function useVisibleLeads(leads = EMPTY_VIEW.rows) {
     return () => clearTimeout(timer);
   }, [touchPhase]);
 
-  const handleTouchStart = () => setTouchPhase('down');
+  // A skeleton or empty state can unmount during a touch, whose end is then never reported.
+  const handleTouchStart = () => setTouchPhase(view.rows.length > 0 ? 'down' : 'idle');
   const handleTouchEnd = () => setTouchPhase('released');
 
   return {

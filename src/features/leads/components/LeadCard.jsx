@@ -19,18 +19,19 @@ import { StageChips } from './StageChips';
 
 const SELECT_ACTIONS = [{ name: 'longpress', label: 'Select' }];
 
-function TagBadges({ tags: [firstTag, ...otherTags] }) {
+/** Takes the width that the name leaves. */
+function TagBadge({ tags: [firstTag, ...otherTags] }) {
   const styles = useStyles();
+  const label = otherTags.length > 0 ? `${firstTag} +${otherTags.length}` : firstTag;
 
   return (
-    <>
-      {firstTag && <Badge label={firstTag} style={styles.tag} />}
-      {otherTags.length > 0 && <Badge label={`+${otherTags.length}`} />}
-    </>
+    <View style={styles.tags}>
+      <Badge label={label} style={styles.shrinkable} />
+    </View>
   );
 }
 
-function LeadSummary({ lead, isSelecting, isSelected, ...pressableProps }) {
+function LeadSummary({ lead, isSelected, ...pressableProps }) {
   const styles = useStyles();
   const now = useNow();
   const name = getContactDisplayName(lead.contact);
@@ -40,8 +41,7 @@ function LeadSummary({ lead, isSelecting, isSelected, ...pressableProps }) {
 
   return (
     <Pressable
-      role={isSelecting ? 'checkbox' : 'button'}
-      aria-checked={isSelecting ? isSelected : undefined}
+      aria-selected={isSelected}
       aria-label={[name, ...lead.tags, lastEventText, sourceText, arrivalText]
         .filter(Boolean)
         .join(', ')}
@@ -50,18 +50,18 @@ function LeadSummary({ lead, isSelecting, isSelected, ...pressableProps }) {
     >
       <View>
         <Avatar {...getContactAvatarProps(lead.contact)} />
-        {isSelecting && (
-          <View style={[styles.checkbox, isSelected && styles.checkedCheckbox]}>
-            {isSelected && <Icon name="check-bold" size={13} color="onPrimary" />}
+        {isSelected && (
+          <View style={[StyleSheet.absoluteFill, styles.checkMark]}>
+            <Icon name="check" size={24} color="onPrimary" />
           </View>
         )}
       </View>
       <View style={styles.lines}>
         <View style={styles.line}>
-          <Text variant="name" numberOfLines={1} style={styles.shrinkingText}>
+          <Text variant="name" numberOfLines={1} style={styles.shrinkable}>
             {name}
           </Text>
-          <TagBadges tags={lead.tags} />
+          {lead.tags.length > 0 && <TagBadge tags={lead.tags} />}
           <Text variant="caption" color="textTertiary" style={styles.age}>
             {formatAge(lead.stageChangedAt, now)}
           </Text>
@@ -73,12 +73,7 @@ function LeadSummary({ lead, isSelecting, isSelected, ...pressableProps }) {
         )}
         <View style={styles.line}>
           <Icon name={LEAD_SOURCES[lead.source].icon} size={13} color="textTertiary" />
-          <Text
-            variant="caption"
-            color="textTertiary"
-            numberOfLines={1}
-            style={styles.shrinkingText}
-          >
+          <Text variant="caption" color="textTertiary" numberOfLines={1} style={styles.shrinkable}>
             {sourceText}
           </Text>
         </View>
@@ -110,7 +105,6 @@ export const LeadCard = memo(function LeadCard({
     >
       <LeadSummary
         lead={lead}
-        isSelecting={isSelecting}
         isSelected={isSelected}
         onPress={isSelecting ? handleToggle : () => onOpen(lead)}
         onLongPress={handleToggle}
@@ -142,21 +136,14 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   },
   lines: { flex: 1, gap: spacing.xxs },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  shrinkingText: { flexShrink: 1 },
-  tag: { flexShrink: 4, minWidth: 44, marginLeft: spacing.xxs },
+  shrinkable: { flexShrink: 1 },
+  tags: { flex: 1, flexDirection: 'row', minWidth: 56, marginLeft: spacing.xxs },
   age: { flexShrink: 0, marginLeft: 'auto', paddingHorizontal: spacing.xxs },
-  checkbox: {
-    position: 'absolute',
-    right: -spacing.xs,
-    bottom: -spacing.xs,
-    width: 22,
-    height: 22,
+  checkMark: {
     alignItems: 'center',
     justifyContent: 'center',
-    borderWidth: 2,
-    borderColor: colors.textTertiary,
     borderRadius: radii.full,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.primary,
+    pointerEvents: 'none',
   },
-  checkedCheckbox: { borderColor: colors.surface, backgroundColor: colors.primary },
 }));

@@ -44,7 +44,8 @@ export function LeadsEmptyState({ stage, filter, onSelectStage, onClearFilter })
         illustration="leads"
         title={`No leads in ${stage.name}`}
         message={
-          SYSTEM_STAGE_HINTS[stage.systemKey] ?? `Tap “${stage.name}” on any lead to move it here.`
+          SYSTEM_STAGE_HINTS[stage.systemKey] ??
+          `Tap “${stage.name}” on a lead's card to move that lead to this stage.`
         }
       >
         {stageLink}
@@ -55,7 +56,7 @@ export function LeadsEmptyState({ stage, filter, onSelectStage, onClearFilter })
     return (
       <NotConnectedState
         connection="social"
-        message="Connect your professional account on the web. Keyword comments, DMs and story replies then become leads."
+        message="Once it's connected, keyword comments, DMs and story replies become leads."
       />
     );
   }

@@ -40,7 +40,6 @@ export function DeleteStageSheet({ stage, stages, onClose }) {
               key={other.id}
               role="radio"
               label={other.name}
-              icon={other === destination ? 'check' : undefined}
               isSelected={other === destination}
               aria-checked={other === destination}
               onPress={() => setDestinationId(other.id)}

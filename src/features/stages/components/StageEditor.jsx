@@ -79,8 +79,8 @@ export function StageEditor({ savedStages }) {
     <>
       <Animated.ScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
         <Text variant="secondary" color="textSecondary">
-          Leads advance through the automatic stages by themselves, and never backwards. Drag your
-          own stages anywhere in between.
+          Leads advance through the automatic stages by themselves, never backwards. Drag your own
+          stages anywhere.
         </Text>
         <Sortable.Grid
           customHandle
@@ -110,7 +110,7 @@ export function StageEditor({ savedStages }) {
         isOnline={isOnline}
         onAdd={() => setSheet({ name: 'add' })}
       />
-      <StageNameSheet isOpen={sheet?.name === 'add'} onClose={closeSheet} />
+      {sheet?.name === 'add' && <StageNameSheet onClose={closeSheet} />}
       {sheetStage && (
         <>
           <ActionSheet
@@ -119,11 +119,7 @@ export function StageEditor({ savedStages }) {
             actions={listActions(sheetStage)}
             onClose={closeSheet}
           />
-          <StageNameSheet
-            isOpen={sheet.name === 'rename'}
-            stage={sheetStage}
-            onClose={closeSheet}
-          />
+          {sheet.name === 'rename' && <StageNameSheet stage={sheetStage} onClose={closeSheet} />}
           {sheet.name === 'delete' && (
             <DeleteStageSheet stage={sheetStage} stages={stages} onClose={closeSheet} />
           )}

@@ -2,27 +2,33 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 
 import { getErrorMessage } from '../../../api/errorMessages';
-import { Button, FormTextField, Sheet } from '../../../design-system';
+import { FormSheet } from '../../../components/FormSheet';
+import { Button, FormTextField } from '../../../design-system';
 import { MAX_STAGE_NAME_LENGTH, STAGE_ERROR_MESSAGES, stageNameSchema } from '../stageRules';
 import { useSaveStage } from '../useStageMutations';
 
-function StageNameForm({ stage, onSaved }) {
+/** Renames `stage`, or adds a stage if there is none. Mount it to open it. */
+export function StageNameSheet({ stage, onClose }) {
   const { mutate: saveStage, isPending } = useSaveStage(stage?.id);
-  const { control, handleSubmit, setError } = useForm({
+  const { control, formState, handleSubmit, setError } = useForm({
     resolver: yupResolver(stageNameSchema),
     defaultValues: { name: stage?.name ?? '' },
   });
 
   const submitForm = handleSubmit(({ name }) =>
     saveStage(name, {
-      onSuccess: onSaved,
+      onSuccess: onClose,
       onError: (error) =>
         setError('name', { message: getErrorMessage(error, STAGE_ERROR_MESSAGES) }),
     }),
   );
 
   return (
-    <>
+    <FormSheet
+      title={stage ? 'Rename stage' : 'New stage'}
+      isDirty={formState.isDirty}
+      onClose={onClose}
+    >
       <FormTextField
         control={control}
         name="name"
@@ -35,15 +41,6 @@ function StageNameForm({ stage, onSaved }) {
         onSubmitEditing={isPending ? undefined : submitForm}
       />
       <Button label={stage ? 'Save' : 'Add'} isLoading={isPending} onPress={submitForm} />
-    </>
-  );
-}
-
-/** Renames `stage`, or adds a stage if there is none. */
-export function StageNameSheet({ isOpen, stage, onClose }) {
-  return (
-    <Sheet isOpen={isOpen} title={stage ? 'Rename stage' : 'New stage'} onClose={onClose}>
-      <StageNameForm stage={stage} onSaved={onClose} />
-    </Sheet>
+    </FormSheet>
   );
 }
