@@ -25,6 +25,14 @@ function ExportResult({ state: { status, savedCount, frameCount } }) {
       return <Notice tone="success" title={`Saved ${formatFrameCount(savedCount)} to Photos`} />;
     case 'accessDenied':
       return <PhotoAccessNotice />;
+    case 'sharingNotConfigured':
+      return (
+        <Notice
+          tone="warning"
+          title="Sharing isn't set up in this version of Leadlight"
+          message="Save the frame to Photos and post it from there."
+        />
+      );
     case 'appMissing':
       return (
         <Notice

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import uuid from 'react-native-uuid';
 import { releaseCapture } from 'react-native-view-shot';
 
@@ -11,8 +11,8 @@ const IDLE_STATE = { status: 'idle' };
 
 /**
  * Renders frames as PNGs and saves or shares them. `state.status` is one of
- * idle, rendering, saving, saved, appMissing, accessDenied, photosMissing and
- * failed. Pass `captureRequest` to an `ExportStage`.
+ * idle, rendering, saving, saved, sharingNotConfigured, appMissing, accessDenied,
+ * photosMissing and failed. Pass `captureRequest` to an `ExportStage`.
  */
 export function useStoryExport(story) {
   const { photoLibrary, storySharing } = useServices();
@@ -21,6 +21,12 @@ export function useStoryExport(story) {
   const task = useAbortableTask();
   const [state, setState] = useState(IDLE_STATE);
   const [captureRequest, setCaptureRequest] = useState(null);
+
+  // A sync conflict during the export gives the open story a new ID.
+  const storyIdRef = useRef(story.id);
+  useEffect(() => {
+    storyIdRef.current = story.id;
+  }, [story.id]);
 
   function captureFrame(frame) {
     return new Promise((resolve, reject) =>
@@ -80,13 +86,17 @@ export function useStoryExport(story) {
 
     exportStory: () =>
       runExport(story.frames, async (uris, updateState) => {
-        await queueExports(story.id, uris);
+        await queueExports(storyIdRef.current, uris);
         await saveToPhotos(uris, updateState);
       }),
 
     saveFrame: (frame) => runExport([frame], saveToPhotos),
 
     async shareFrame(frame, onShared) {
+      if (!storySharing.isConfigured) {
+        setState({ status: 'sharingNotConfigured' });
+        return;
+      }
       if (!(await storySharing.isAppInstalled())) {
         setState({ status: 'appMissing' });
         return;

@@ -117,3 +117,13 @@ test('sharing without the stories app shows "Install the app to share."', async 
   await screen.findByText('Install the app to share.');
   expect(services.storySharing.sharedUris).toEqual([]);
 });
+
+test('sharing in a build without an app ID says that it is not set up', async () => {
+  const { services } = await renderEditor();
+  services.storySharing.isConfigured = false;
+
+  pressButton('Share');
+
+  await screen.findByText("Sharing isn't set up in this version of Leadlight");
+  expect(services.storySharing.sharedUris).toEqual([]);
+});

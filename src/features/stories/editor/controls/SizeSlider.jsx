@@ -45,7 +45,7 @@ export function SizeSlider({ label, value, minimum, maximum, onChange }) {
     <GestureDetector gesture={gesture}>
       <View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuemin={minimum}
         aria-valuemax={maximum}
