@@ -49,15 +49,17 @@ export function Composer({ conversation, canSend, onSend }) {
 
   return (
     <>
-      {suggestions.length > 0 ? (
-        <SavedReplySuggestions savedReplies={suggestions} onSelect={insertText} />
-      ) : (
-        <QueueBar conversation={conversation} />
-      )}
-      <ConnectionNotice style={styles.notice} />
-      {canSend && isAwaiting && draft === '' && savedReplies.length > 0 && (
-        <SavedReplyChips savedReplies={savedReplies} onSelect={insertText} />
-      )}
+      <View style={styles.accessories}>
+        {suggestions.length > 0 ? (
+          <SavedReplySuggestions savedReplies={suggestions} onSelect={insertText} />
+        ) : (
+          <QueueBar conversation={conversation} />
+        )}
+        <ConnectionNotice style={styles.notice} />
+        {canSend && isAwaiting && draft === '' && savedReplies.length > 0 && (
+          <SavedReplyChips savedReplies={savedReplies} onSelect={insertText} />
+        )}
+      </View>
       <View style={styles.inputRow}>
         <MessageField
           value={draft}
@@ -138,6 +140,8 @@ export function ClosedComposer({ conversation }) {
 }
 
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+  // Shrinks first, so the input stays above the keyboard on a small screen.
+  accessories: { flexShrink: 1, overflow: 'hidden' },
   notice: { marginHorizontal: spacing.gutter, marginVertical: spacing.xs },
   inputRow: {
     flexDirection: 'row',

@@ -1,6 +1,6 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { useCallback, useMemo, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useIsOnline } from '../../../api/connectivity';
 import { PagedList } from '../../../components/PagedList';
@@ -31,13 +31,16 @@ const EMPTY_STATES = {
   },
 };
 
+// FlashList keeps its first visible item in position. At the top that item is this spacer, so a
+// new first conversation comes into view instead of being inserted above the viewport.
+const TOP_SPACER = { id: 'topSpacer' };
+
 export function ConversationList({ filterName }) {
   const navigation = useNavigation();
   const list = useConversations(filterName);
   const { toggleArchived } = useConversationActions();
   const isOnline = useIsOnline();
   const socialStatus = useSocialStatus();
-  const [isAtTop, setIsAtTop] = useState(true);
   const listRef = useRef(null);
   useScrollToTop(listRef);
 
@@ -45,6 +48,7 @@ export function ConversationList({ filterName }) {
     (conversationId) => navigation.navigate(ROUTES.CONVERSATION, { conversationId }),
     [navigation],
   );
+  const items = useMemo(() => (list.data?.length ? [TOP_SPACER, ...list.data] : []), [list.data]);
   const showsConnectState = socialStatus === 'not_connected' && list.data?.length === 0;
 
   return (
@@ -53,6 +57,7 @@ export function ConversationList({ filterName }) {
       <PagedList
         ref={listRef}
         list={list}
+        data={items}
         errorTitle="Couldn't load conversations"
         empty={
           showsConnectState ? (
@@ -61,24 +66,26 @@ export function ConversationList({ filterName }) {
             <EmptyState illustration="inbox" {...EMPTY_STATES[filterName]} />
           )
         }
-        // At the top, a new first row must come into view instead of being inserted above it.
-        maintainVisibleContentPosition={{ disabled: isAtTop }}
-        onScroll={({ nativeEvent }) => setIsAtTop(nativeEvent.contentOffset.y <= 0)}
-        renderItem={({ item, index }) => (
-          <ConversationRow
-            conversation={item}
-            isFirst={index === 0}
-            isLast={index === list.data.length - 1}
-            canArchive={isOnline}
-            onOpen={openConversation}
-            onToggleArchived={toggleArchived}
-          />
-        )}
+        renderItem={({ item, index }) =>
+          item === TOP_SPACER ? (
+            <View style={styles.topSpacer} />
+          ) : (
+            <ConversationRow
+              conversation={item}
+              isFirst={index === 1}
+              isLast={index === items.length - 1}
+              canArchive={isOnline}
+              onOpen={openConversation}
+              onToggleArchived={toggleArchived}
+            />
+          )
+        }
       />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  notice: { marginHorizontal: spacing.gutter, marginBottom: spacing.sm },
+  notice: { marginHorizontal: spacing.gutter, marginVertical: spacing.xs },
+  topSpacer: { height: spacing.xs },
 });

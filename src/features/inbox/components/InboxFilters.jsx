@@ -46,7 +46,7 @@ export function InboxFilters({ filterName, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  filters: { gap: spacing.xs, paddingBottom: spacing.xs },
-  withoutChips: { paddingBottom: spacing.md },
+  filters: { gap: spacing.xs },
+  withoutChips: { paddingBottom: spacing.sm },
   tabs: { marginHorizontal: spacing.gutter },
 });

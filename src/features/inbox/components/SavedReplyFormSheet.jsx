@@ -1,20 +1,12 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsOnline } from '../../../api/connectivity';
 import { getErrorMessage } from '../../../api/errorMessages';
-import {
-  Button,
-  Chip,
-  ConfirmSheet,
-  FormTextField,
-  Notice,
-  Sheet,
-  spacing,
-  Text,
-} from '../../../design-system';
+import { FormSheet } from '../../../components/FormSheet';
+import { Button, Chip, FormTextField, Notice, spacing, Text } from '../../../design-system';
 import { MAX_SAVED_REPLY_COUNT, useSaveSavedReply } from '../hooks/savedReplies';
 import { FIRST_NAME_VARIABLE, MAX_TITLE_LENGTH, savedReplySchema } from '../savedReplies';
 
@@ -30,7 +22,6 @@ export function SavedReplyFormSheet({ savedReply, onClose }) {
     resolver: yupResolver(savedReplySchema),
     defaultValues: { title: savedReply.title, text: savedReply.text },
   });
-  const [isDiscardPromptOpen, setIsDiscardPromptOpen] = useState(false);
   const selectionRef = useRef(null);
 
   const submitForm = handleSubmit((values) =>
@@ -45,49 +36,36 @@ export function SavedReplyFormSheet({ savedReply, onClose }) {
   }
 
   return (
-    <>
-      <Sheet
-        isOpen
-        title={savedReply.isNew ? 'New saved reply' : 'Edit saved reply'}
-        canSwipeToClose={!formState.isDirty}
-        onClose={formState.isDirty ? () => setIsDiscardPromptOpen(true) : onClose}
-      >
-        <FormTextField
-          control={control}
-          name="title"
-          label="Title"
-          placeholder="Course price"
-          characterLimit={MAX_TITLE_LENGTH}
-        />
-        <FormTextField
-          control={control}
-          name="text"
-          label="Message"
-          multiline
-          onSelectionChange={({ nativeEvent }) => {
-            selectionRef.current = nativeEvent.selection;
-          }}
-        />
-        <View style={styles.variable}>
-          <Chip tone="accent" icon="plus" label="First name" onPress={insertFirstName} />
-          <Text variant="caption" color="textTertiary" style={styles.hint}>
-            Filled in for each person, or left out if they have none.
-          </Text>
-        </View>
-        {error && <Notice tone="danger" message={getErrorMessage(error, SAVE_ERRORS)} />}
-        <Button label="Save" isLoading={isPending} disabled={!isOnline} onPress={submitForm} />
-      </Sheet>
-      <ConfirmSheet
-        isOpen={isDiscardPromptOpen}
-        isDestructive
-        title="Discard changes?"
-        message="What you typed won't be saved."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        onConfirm={onClose}
-        onClose={() => setIsDiscardPromptOpen(false)}
+    <FormSheet
+      title={savedReply.isNew ? 'New saved reply' : 'Edit saved reply'}
+      isDirty={formState.isDirty}
+      onClose={onClose}
+    >
+      <FormTextField
+        control={control}
+        name="title"
+        label="Title"
+        placeholder="Course price"
+        characterLimit={MAX_TITLE_LENGTH}
       />
-    </>
+      <FormTextField
+        control={control}
+        name="text"
+        label="Message"
+        multiline
+        onSelectionChange={({ nativeEvent }) => {
+          selectionRef.current = nativeEvent.selection;
+        }}
+      />
+      <View style={styles.variable}>
+        <Chip tone="accent" icon="plus" label="First name" onPress={insertFirstName} />
+        <Text variant="caption" color="textTertiary" style={styles.hint}>
+          Filled in for each person, or left out if they have none.
+        </Text>
+      </View>
+      {error && <Notice tone="danger" message={getErrorMessage(error, SAVE_ERRORS)} />}
+      <Button label="Save" isLoading={isPending} disabled={!isOnline} onPress={submitForm} />
+    </FormSheet>
   );
 }
 

@@ -37,10 +37,11 @@ function MessageList({ transcript, canSend, onRetry, ...rowProps }) {
         data={transcript.data}
         keyExtractor={getRowId}
         getItemType={getRowType}
-        renderItem={({ item }) => (
+        renderItem={({ item, index }) => (
           <TranscriptRow
             {...item}
             {...rowProps}
+            isLast={index === transcript.data.length - 1}
             onRetry={canRetry(item.message) ? onRetry : null}
           />
         )}
@@ -90,7 +91,7 @@ export function Transcript({ conversation, ...listProps }) {
 
 const useStyles = createThemedStyles(({ radii, shadows, spacing }) => ({
   transcript: { flex: 1, overflow: 'hidden' },
-  content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
+  content: { paddingHorizontal: spacing.gutter },
   pageStatus: {
     position: 'absolute',
     top: 0,

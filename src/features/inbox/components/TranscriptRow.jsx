@@ -96,12 +96,13 @@ export const TranscriptRow = memo(function TranscriptRow({
   isFirstOfDay,
   isFirstOfGroup,
   isLastOfGroup,
+  isLast,
   contact,
   onRetry,
   onSaveEmail,
 }) {
   return (
-    <View>
+    <View style={isLast && styles.lastRow}>
       {isFirstOfDay && <DaySeparator time={at} />}
       {event ? (
         <TimelineEvent event={event} />
@@ -120,6 +121,8 @@ export const TranscriptRow = memo(function TranscriptRow({
 const messageLayout = { gap: 3, paddingTop: 3 };
 
 const styles = StyleSheet.create({
+  // FlashList ignores content padding when it aligns a short list to the bottom.
+  lastRow: { paddingBottom: spacing.md },
   day: { paddingTop: spacing.lg },
   event: {
     alignItems: 'center',

@@ -19,6 +19,7 @@ import { createMessagesKey } from './messages';
 const FAILURE_REASONS = {
   window_closed: 'Window closed',
   automation_running: 'An automation is running',
+  not_retryable: 'The automation no longer needs this message',
   not_connected: "Instagram isn't connected",
   token_expired: 'Reconnect Instagram on the web',
   network_error: UNDELIVERED_REASON,

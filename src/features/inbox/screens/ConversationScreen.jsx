@@ -105,6 +105,7 @@ export function ConversationScreen({ navigation, route }) {
 const useStyles = createThemedStyles(({ colors, spacing }) => ({
   body: { flex: 1 },
   footer: {
+    flexShrink: 1,
     paddingTop: spacing.xxs,
     borderTopWidth: 1,
     borderTopColor: colors.border,
