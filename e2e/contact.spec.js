@@ -17,6 +17,10 @@ import { relaunchOffline } from './support/offline';
 
 const EMAIL = 'nora@example.com';
 
+// Presses the avatar, because the stage button may cover the centre.
+const openContactFromConversation = (page) =>
+  page.getByRole('button', { name: /^View contact/ }).click({ position: { x: 20, y: 20 } });
+
 const test = baseTest.extend({
   nora: async ({ instagram, ownerApi }, use) =>
     use(await createInstagramContact({ instagram, ownerApi }, 'nora.bakes', 'Nora Lind')),
@@ -185,7 +189,7 @@ test('links to and from the conversation', async ({ page, openNora }) => {
 
   await getButton(page, 'Open conversation').click();
   await expect(getButton(page, 'Archive')).toBeVisible();
-  await page.getByRole('button', { name: /^nora\.bakes/ }).click();
+  await openContactFromConversation(page);
   await getButton(page, 'Back').click();
 
   await expect(getSearchField(page)).toBeVisible();
@@ -200,7 +204,7 @@ test('deleting a contact also closes their conversation', async ({
   await openApp();
   await page.getByRole('button', { name: /^Search/ }).click();
   await getButton(page, `Open conversation with ${nora.handle}`).click();
-  await page.getByRole('button', { name: /^nora\.bakes/ }).click();
+  await openContactFromConversation(page);
 
   await getButton(page, 'More').click();
   await page.getByRole('button', { name: 'Delete contact' }).click();

@@ -76,7 +76,7 @@ export function ContactScreen({ navigation, route }) {
 
   const missingContactState = (
     <EmptyState
-      illustration="leads"
+      illustration="search"
       title="Contact not found"
       message="This contact was deleted or merged with another one."
       actionLabel="Go back"
