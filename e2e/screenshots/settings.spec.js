@@ -15,6 +15,7 @@ test('owner', async ({ page, context, openApp, capture }) => {
   await page.getByRole('button', { name: 'Save' }).click();
   await capture('rename-invalid');
   await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('button', { name: 'Discard' }).click();
 
   await context.setOffline(true);
   await capture('offline');

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -14,6 +15,11 @@ function ThemedStatusBar() {
 /** The providers that do not depend on a session. */
 export function AppProviders({ services, children }) {
   const appearance = usePreferencesStore((preferences) => preferences.appearance);
+  const { systemAppearance } = services;
+
+  useEffect(() => {
+    systemAppearance.setScheme(appearance);
+  }, [systemAppearance, appearance]);
 
   return (
     <ServicesContext value={services}>

@@ -4,6 +4,7 @@ import { haptics } from './haptics';
 import { passkeys } from './passkeys';
 import { push } from './push';
 import { createStoryServices } from './storyServices';
+import { systemAppearance } from './systemAppearance';
 import { tokenStorage } from './tokenStorage';
 
 export function createNativeServices({ facebookAppId }) {
@@ -12,6 +13,7 @@ export function createNativeServices({ facebookAppId }) {
     tokenStorage,
     haptics,
     push,
+    systemAppearance,
     splashScreen: { hide: () => BootSplash.hide({ fade: true }) },
     ...createStoryServices({ facebookAppId }),
   };

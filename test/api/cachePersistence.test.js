@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { QueryClient } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
@@ -5,6 +6,7 @@ import {
 } from '@tanstack/react-query-persist-client';
 
 import { createPersistOptions, MAX_CACHE_LENGTH } from '../../src/api/cachePersistence';
+import { endSession, startSession } from '../../src/stores/session';
 
 const createClient = () => new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
 
@@ -22,6 +24,20 @@ async function saveAndRestore(queryClient, restoringUserId = 'maya') {
   });
   return restoredClient;
 }
+
+beforeEach(() =>
+  startSession({ token: 'token', user: { id: 'maya' }, workspace: { id: 'bakery' } }),
+);
+
+test('writes nothing after the session has ended', async () => {
+  const queryClient = createClient();
+  addQuery(queryClient, 'home', { newLeadCount: 3 });
+  endSession();
+
+  await persistQueryClientSave({ queryClient, ...createPersistOptions(queryClient, 'maya') });
+
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
+});
 
 test('restores data as stale', async () => {
   const queryClient = createClient();

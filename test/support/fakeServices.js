@@ -38,6 +38,7 @@ export function createFakeServices() {
       playError: jest.fn(),
     },
     push: createPushService(),
+    systemAppearance: { setScheme: jest.fn() },
     splashScreen: { hide: jest.fn() },
     ...createStoryServices(),
   };

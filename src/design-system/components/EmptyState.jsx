@@ -1,9 +1,12 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../tokens/layout';
 import { Button } from './Button';
 import { Illustration } from './illustrations/Illustration';
 import { Text } from './Text';
+
+// In a shorter window, the large illustration would move the action off screen.
+const MIN_TALL_WINDOW_HEIGHT = 640;
 
 /** Fills its parent, or with `isCompact` fits inside a card or sheet. */
 export function EmptyState({
@@ -18,9 +21,11 @@ export function EmptyState({
   style,
   children,
 }) {
+  const isShort = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT;
+
   return (
     <View style={[styles.state, !isCompact && styles.fullSize, style]}>
-      <Illustration name={illustration} width={isCompact ? 128 : 208} />
+      <Illustration name={illustration} width={isCompact || isShort ? 128 : 208} />
       <Text role="heading" variant={isCompact ? 'section' : 'heading'} align="center">
         {title}
       </Text>

@@ -12,6 +12,8 @@ import { IsInsideSheetContext } from './sheetContext';
 import { Text } from './Text';
 
 const ANIMATION_CONFIG = { duration: durations.normal };
+// On Android the sheet's pan would otherwise take over horizontal scrolling in its content.
+const PAN_THRESHOLD = [-8, 8];
 
 /**
  * A scrollable bottom sheet, as tall as its content. The backdrop, the close
@@ -88,6 +90,8 @@ function PresentedSheet({
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
       enablePanDownToClose={canSwipeToClose}
+      activeOffsetY={PAN_THRESHOLD}
+      failOffsetX={PAN_THRESHOLD}
       topInset={insets.top + spacing.lg}
       animationConfigs={ANIMATION_CONFIG}
       backdropComponent={renderBackdrop}

@@ -125,6 +125,16 @@ describe('workspace name', () => {
     expect(screen.getByLabelText('Workspace name')).toHaveDisplayValue('Crumb Club');
   });
 
+  test('asks before discarding the typed text', async () => {
+    await renderScreen(SettingsScreen);
+    pressButton('Rename workspace, Maya Bakes');
+    fireEvent.changeText(screen.getByLabelText('Workspace name'), 'Crumb Club');
+
+    pressButton('Close');
+
+    expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+  });
+
   test('is read-only for a member', async () => {
     await renderScreen(SettingsScreen, { user: { role: 'member' } });
 
@@ -139,6 +149,14 @@ test('changes the appearance', async () => {
   fireEvent.press(screen.getByRole('tab', { name: 'Dark' }));
 
   expect(usePreferencesStore.getState().appearance).toBe('dark');
+});
+
+test('passes the appearance to the platform', async () => {
+  const { services } = await renderScreen(SettingsScreen);
+
+  fireEvent.press(screen.getByRole('tab', { name: 'Light' }));
+
+  expect(services.systemAppearance.setScheme).toHaveBeenLastCalledWith('light');
 });
 
 describe('sign-out', () => {

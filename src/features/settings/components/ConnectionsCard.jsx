@@ -18,11 +18,13 @@ import {
 import { useConnections, useOpenConsole } from '../../connections/hooks';
 import { summarizeShopConnection, summarizeSocialConnection } from '../connectionSummary';
 
-const SKELETON = (
-  <SkeletonGroup label="Loading connections">
-    <SkeletonRows rowCount={2} leadingRadius={10} />
-  </SkeletonGroup>
-);
+function ConnectionsSkeleton() {
+  return (
+    <SkeletonGroup label="Loading connections" style={styles.skeleton}>
+      <SkeletonRows rowCount={2} leadingRadius={10} />
+    </SkeletonGroup>
+  );
+}
 
 function ConnectionRow({ title, icon, tone, summary: { status, details, problem } }) {
   const openConsole = useOpenConsole();
@@ -57,7 +59,7 @@ export function ConnectionsCard() {
     <Card isPadded={false}>
       <QueryStates
         query={connections}
-        skeleton={SKELETON}
+        skeleton={<ConnectionsSkeleton />}
         errorTitle="Couldn't load your connections"
         isCompact
       >
@@ -91,6 +93,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     paddingHorizontal: spacing.lg,
   },
+  // The card clips the rows' own border.
+  skeleton: { margin: -1 },
   texts: { flex: 1, gap: spacing.xxs },
   titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   problem: { marginHorizontal: spacing.lg, marginBottom: spacing.md },

@@ -2,13 +2,15 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 
 import { getErrorMessage } from '../../../api/errorMessages';
-import { Button, FormTextField, Sheet, showToast } from '../../../design-system';
+import { FormSheet } from '../../../components/FormSheet';
+import { Button, FormTextField, showToast } from '../../../design-system';
 import { useRenameWorkspace } from '../hooks';
 import { MAX_WORKSPACE_NAME_LENGTH, workspaceNameSchema } from '../workspaceNameSchema';
 
-function RenameWorkspaceForm({ currentName, onSaved }) {
+/** Mount it to open it. */
+export function RenameWorkspaceSheet({ currentName, onClose }) {
   const { mutate: renameWorkspace, isPending } = useRenameWorkspace();
-  const { control, handleSubmit, setError } = useForm({
+  const { control, formState, handleSubmit, setError } = useForm({
     resolver: yupResolver(workspaceNameSchema),
     defaultValues: { name: currentName },
   });
@@ -17,7 +19,7 @@ function RenameWorkspaceForm({ currentName, onSaved }) {
     renameWorkspace(name, {
       onSuccess: () => {
         showToast({ message: 'Workspace renamed' });
-        onSaved();
+        onClose();
       },
       onError: (error) =>
         setError('name', { message: error.fields.name ?? getErrorMessage(error) }),
@@ -25,7 +27,7 @@ function RenameWorkspaceForm({ currentName, onSaved }) {
   );
 
   return (
-    <>
+    <FormSheet title="Rename workspace" isDirty={formState.isDirty} onClose={onClose}>
       <FormTextField
         control={control}
         name="name"
@@ -36,14 +38,6 @@ function RenameWorkspaceForm({ currentName, onSaved }) {
         onSubmitEditing={submitForm}
       />
       <Button label="Save" isLoading={isPending} onPress={submitForm} />
-    </>
-  );
-}
-
-export function RenameWorkspaceSheet({ isOpen, currentName, onClose }) {
-  return (
-    <Sheet isOpen={isOpen} title="Rename workspace" onClose={onClose}>
-      <RenameWorkspaceForm currentName={currentName} onSaved={onClose} />
-    </Sheet>
+    </FormSheet>
   );
 }

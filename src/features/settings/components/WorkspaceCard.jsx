@@ -43,11 +43,9 @@ export function WorkspaceCard() {
         trailing={<Icon name="open-in-new" size={18} color="textTertiary" />}
         onPress={openConsole}
       />
-      <RenameWorkspaceSheet
-        isOpen={isRenaming}
-        currentName={name}
-        onClose={() => setIsRenaming(false)}
-      />
+      {isRenaming && (
+        <RenameWorkspaceSheet currentName={name} onClose={() => setIsRenaming(false)} />
+      )}
     </Card>
   );
 }

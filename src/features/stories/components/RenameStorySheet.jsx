@@ -2,7 +2,8 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import { object, string } from 'yup';
 
-import { Button, FormTextField, Sheet } from '../../../design-system';
+import { FormSheet } from '../../../components/FormSheet';
+import { Button, FormTextField } from '../../../design-system';
 import { MAX_TITLE_LENGTH } from '../document/format';
 
 const titleSchema = object({
@@ -16,15 +17,21 @@ const titleSchema = object({
     ),
 });
 
-function RenameForm({ title, onSubmit }) {
-  const { control, handleSubmit } = useForm({
+/** Mount it to open it. */
+export function RenameStorySheet({ title, onRename, onClose }) {
+  const { control, formState, handleSubmit } = useForm({
     defaultValues: { title },
     resolver: yupResolver(titleSchema),
   });
-  const submit = handleSubmit((values) => onSubmit(values.title));
+  const submitForm = handleSubmit((values) => {
+    if (values.title !== title) {
+      onRename(values.title);
+    }
+    onClose();
+  });
 
   return (
-    <>
+    <FormSheet title="Rename story" isDirty={formState.isDirty} onClose={onClose}>
       <FormTextField
         control={control}
         name="title"
@@ -34,24 +41,9 @@ function RenameForm({ title, onSubmit }) {
         autoFocus
         selectTextOnFocus
         returnKeyType="done"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
-      <Button label="Save" onPress={submit} />
-    </>
-  );
-}
-
-export function RenameStorySheet({ isOpen, title, onRename, onClose }) {
-  function submitTitle(newTitle) {
-    if (newTitle !== title) {
-      onRename(newTitle);
-    }
-    onClose();
-  }
-
-  return (
-    <Sheet isOpen={isOpen} title="Rename story" onClose={onClose}>
-      <RenameForm title={title} onSubmit={submitTitle} />
-    </Sheet>
+      <Button label="Save" onPress={submitForm} />
+    </FormSheet>
   );
 }

@@ -36,12 +36,9 @@ export function StoryActionSheets({ selection, onChange }) {
           },
         ]}
       />
-      <RenameStorySheet
-        isOpen={selection.sheet === 'rename'}
-        title={story.title}
-        onRename={rename}
-        onClose={closeSheet}
-      />
+      {selection.sheet === 'rename' && (
+        <RenameStorySheet title={story.title} onRename={rename} onClose={closeSheet} />
+      )}
       <ConfirmSheet
         isOpen={selection.sheet === 'delete'}
         title="Delete this story?"
