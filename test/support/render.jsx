@@ -2,13 +2,14 @@ import { createNavigationContainerRef, NavigationContainer } from '@react-naviga
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { render, waitFor } from '@testing-library/react-native';
 
+import { clearPersistedCache } from '../../src/api/cachePersistence';
 import { AppProviders } from '../../src/app/AppProviders';
 import { SessionProviders } from '../../src/app/SessionProviders';
 import { OfflineBanner } from '../../src/components/OfflineBanner';
 import { ROUTES } from '../../src/navigation/routes';
 import { startSession, useUser } from '../../src/stores/session';
 import { setIsOnline } from './appEnvironment';
-import { buildUser, buildWorkspace } from './builders';
+import { buildUser, buildWorkspace, USER_ID } from './builders';
 import { createFakeServices } from './fakeServices';
 
 jest.mock('socket.io-client', () => require('./fakeSocket'));
@@ -53,6 +54,8 @@ export async function renderScreen(
   const services = { ...createFakeServices(), ...serviceOverrides };
   const navigationRef = createNavigationContainerRef();
   await setIsOnline(isOnline);
+  // The previous test's throttled cache write can land after its storage was cleared.
+  await clearPersistedCache(USER_ID);
   startSession({
     token: SESSION_TOKEN,
     user: buildUser(user),
