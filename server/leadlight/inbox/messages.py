@@ -10,6 +10,8 @@ from leadlight.clock import get_current_time
 from leadlight.database import db
 from leadlight.inbox.message_timeline import save_message_event, update_message_event
 from leadlight.inbox.models import (
+    IS_AUTOMATED,
+    IS_SENDING,
     AutomationState,
     AutomationStep,
     Conversation,
@@ -18,9 +20,7 @@ from leadlight.inbox.models import (
     Message,
     MessageStatus,
 )
-from leadlight.inbox.queries import CONVERSATION, IS_SENDING, MESSAGE
-
-IS_AUTOMATED = Message.automation_step.is_not(None)
+from leadlight.inbox.queries import CONVERSATION, MESSAGE
 
 
 def find_message(*conditions: ColumnElement[bool]) -> Message | None:

@@ -3,7 +3,7 @@ from enum import StrEnum, auto
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Computed, ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import Computed, ForeignKey, Index, UniqueConstraint, literal_column, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -151,6 +151,12 @@ class Message(Model):
     attempt_count: Mapped[int] = mapped_column(server_default="0")
     next_attempt_at: Mapped[datetime | None]
     claimed_at: Mapped[datetime | None]
+
+
+IS_AUTOMATED = Message.automation_step.is_not(None)
+IS_PRIVATE_REPLY = Message.comment_id.is_not(None)
+# A literal, because a prepared statement cannot match a parameter to a partial index.
+IS_SENDING = Message.status == literal_column(f"'{MessageStatus.SENDING}'")
 
 
 class EarlyMessageChange(Model):

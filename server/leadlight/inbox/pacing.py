@@ -7,12 +7,10 @@ from sqlalchemy import func, select
 
 from leadlight.clock import get_current_time
 from leadlight.database import db
-from leadlight.inbox.models import Message
+from leadlight.inbox.models import IS_PRIVATE_REPLY, Message
 
 PRIVATE_REPLY_LIMIT = 750
 PRIVATE_REPLY_PERIOD = timedelta(hours=1)
-
-IS_PRIVATE_REPLY = Message.comment_id.is_not(None)
 
 
 def count_available_private_replies(workspace_id: UUID) -> int:

@@ -3,7 +3,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import JSON, exists, func, literal_column, select
+from sqlalchemy import JSON, func, literal_column, select
 
 from leadlight.accounts.models import User
 from leadlight.caller import Caller
@@ -13,7 +13,14 @@ from leadlight.contacts.models import Contact
 from leadlight.contacts.service import CONTACT
 from leadlight.database import db
 from leadlight.errors import require_found
-from leadlight.inbox.models import Conversation, Message, MessageStatus
+from leadlight.inbox.models import (
+    IS_AUTOMATED,
+    IS_PRIVATE_REPLY,
+    IS_SENDING,
+    AutomationState,
+    Conversation,
+    Message,
+)
 from leadlight.inbox.reply_window import IS_AWAITING_REPLY, REPLY_WINDOW
 from leadlight.inbox.schemas import (
     AwaitingReplySummary,
@@ -27,13 +34,11 @@ from leadlight.pagination import Keyset, PageQuery, fetch_rows, load_live_page
 
 PREVIEW_LENGTH = 160
 
-# A literal, because a prepared statement cannot match a parameter to a partial index.
-IS_SENDING = Message.status == literal_column(f"'{MessageStatus.SENDING}'")
 
 _MESSAGE_SUMMARY_COLUMNS = (
     Message.id,
     Message.direction,
-    Message.automation_step.is_not(None).label("automated"),
+    IS_AUTOMATED.label("automated"),
     Message.story_kind,
     Message.status,
     Message.is_unsent.label("unsent"),
@@ -50,8 +55,11 @@ _NEWEST_MESSAGE = (
     .correlate(Conversation)
     .subquery("newest_message")
 )
-_HAS_QUEUED_OPENING = exists().where(
-    Message.conversation_id == Conversation.id, IS_SENDING, Message.comment_id.is_not(None)
+# Not EXISTS: PostgreSQL would hash every queued message for each page.
+_HAS_QUEUED_OPENING = (Conversation.automation_state == AutomationState.RUNNING) & (
+    select(func.count() > 0)
+    .where(Message.conversation_id == Conversation.id, IS_SENDING, IS_PRIVATE_REPLY)
+    .scalar_subquery()
 )
 
 _SELECT_CONVERSATIONS = select(

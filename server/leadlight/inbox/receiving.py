@@ -27,6 +27,7 @@ from leadlight.inbox.messages import (
     record_message_change,
 )
 from leadlight.inbox.models import (
+    IS_SENDING,
     Conversation,
     Direction,
     EarlyMessageChange,
@@ -35,7 +36,7 @@ from leadlight.inbox.models import (
     MessageStatus,
 )
 from leadlight.inbox.profiles import schedule_profile_fetch
-from leadlight.inbox.queries import IS_SENDING, MESSAGE
+from leadlight.inbox.queries import MESSAGE
 from leadlight.integrations.instagram.events import (
     EchoMessage,
     InboundMessage,

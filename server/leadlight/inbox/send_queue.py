@@ -13,9 +13,8 @@ from leadlight.database import db
 from leadlight.inbox.connection import FAILURES_BY_STATUS
 from leadlight.inbox.conversations import find_and_lock_conversation
 from leadlight.inbox.messages import find_message, mark_failed
-from leadlight.inbox.models import Conversation, FailureCode, Message
-from leadlight.inbox.pacing import IS_PRIVATE_REPLY, count_available_private_replies
-from leadlight.inbox.queries import IS_SENDING
+from leadlight.inbox.models import IS_PRIVATE_REPLY, IS_SENDING, Conversation, FailureCode, Message
+from leadlight.inbox.pacing import count_available_private_replies
 from leadlight.inbox.sending import send_queued_messages
 from leadlight.jobs import enqueue_task
 

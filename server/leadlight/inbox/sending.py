@@ -20,9 +20,8 @@ from leadlight.inbox.connection import (
 )
 from leadlight.inbox.conversations import find_and_lock_conversation
 from leadlight.inbox.messages import find_message, mark_failed
-from leadlight.inbox.models import Conversation, FailureCode, Message
+from leadlight.inbox.models import IS_SENDING, Conversation, FailureCode, Message
 from leadlight.inbox.pacing import count_available_private_replies
-from leadlight.inbox.queries import IS_SENDING
 from leadlight.inbox.reply_window import is_reply_window_open
 from leadlight.inbox.send_outcomes import record_send_error, record_send_success
 from leadlight.integrations.container import get_integrations
