@@ -1,4 +1,4 @@
-import { AppRegistry, TextInput } from 'react-native';
+import { AppRegistry, Linking, TextInput } from 'react-native';
 
 import appConfig from '../app.json';
 import { App } from '../src/app/App';
@@ -10,6 +10,9 @@ import { storyServices } from './stand-ins/storyServices';
 
 // BottomSheetTextInput calls this, and react-native-web has only its old name.
 TextInput.State.currentlyFocusedInput = () => TextInput.State.currentlyFocusedField();
+
+// A browser has no settings page for the app, and react-native-web omits this function.
+Linking.openSettings = async () => {};
 
 // To reveal a focused input, a browser scrolls the clipped container of a sheet that is still
 // sliding in, which would leave the sheet displaced.
