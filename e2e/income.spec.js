@@ -49,3 +49,16 @@ test('Orders lists only the buyers who have not downloaded', async ({ page, open
   await expect(page.getByText('Theo Marsh')).toBeVisible();
   await expect(page.getByText('Nora Lind')).toBeHidden();
 });
+
+test('Orders shows a new order without a refresh', async ({ page, openApp, shop }) => {
+  await shop.sendOrder({ email: 'nora@example.com', name: 'Nora Lind' });
+  await openApp();
+  await openInsights(page, 'Income');
+  await page.getByRole('button', { name: 'Orders', exact: true }).click();
+  await expect(page.getByText('Nora Lind')).toBeVisible();
+
+  await shop.sendOrder({ email: 'theo@example.com', name: 'Theo Marsh' });
+
+  await expect(page.getByText('Theo Marsh')).toBeInViewport();
+  await expect(page.getByText('Nora Lind')).toBeInViewport();
+});
