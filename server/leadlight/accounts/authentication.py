@@ -16,11 +16,13 @@ session_auth.error_processor(render_error)
 _authenticated_tags: set[str] = set()
 
 
-@session_auth.verify_token
 def authenticate_request(token: str) -> Caller | None:
     if request.method == "GET":
         begin_read_only_work()
     return find_caller(token)
+
+
+session_auth.verify_token(authenticate_request)
 
 
 def create_authenticated_blueprint(name: str) -> APIBlueprint:

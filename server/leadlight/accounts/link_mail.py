@@ -13,6 +13,9 @@ _PATHS = {
     TokenPurpose.PASSWORD_RESET: "reset-password",
     TokenPurpose.RECOVERY: "recovery",
 }
+_INVITATION_FOOTNOTE = (
+    "The link works once, for 7 days. If you weren’t expecting it, ignore this email."
+)
 
 
 def build_link(purpose: TokenPurpose, secret: str) -> str:
@@ -27,7 +30,7 @@ def send_owner_invitation(email: str, link: str) -> None:
         body="You’ve been invited to Leadlight. Choose a password, create a passkey, and your "
         "workspace is a minute away.",
         action="Set up my account",
-        footnote="The link works once, for 7 days. If you weren’t expecting it, ignore this email.",
+        footnote=_INVITATION_FOOTNOTE,
     )
 
 
@@ -39,7 +42,7 @@ def send_member_invitation(email: str, link: str, inviter_name: str, workspace_n
         body=f"{inviter_name} has invited you to work on the leads, DMs and stories of "
         f"{workspace_name}. Choose a password and create a passkey to join.",
         action="Accept the invitation",
-        footnote="The link works once, for 7 days. If you weren’t expecting it, ignore this email.",
+        footnote=_INVITATION_FOOTNOTE,
     )
 
 

@@ -145,6 +145,21 @@
   font-weight: 600;
 }
 
+@media (max-width: 359px) {
+  .rows :is(.avatar, .icon-tile) {
+    display: none;
+  }
+}
+
+@media (max-width: 599px) {
+  .actions > * {
+    flex: auto;
+  }
+  .actions > form > .button {
+    width: 100%;
+  }
+}
+
 @media (max-width: 859px) {
   html {
     scroll-padding-bottom: 96px;

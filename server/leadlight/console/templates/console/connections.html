@@ -36,7 +36,7 @@
   <section class="card stack" aria-label="Shop">
     <div class="row">
       {{ ui.icon_tile("shopping-outline", "success") }}
-      <div class="row-text"><h2>Shop</h2><span>Orders and sign-ups</span></div>
+      <div class="row-text"><h2>Shop</h2><span>Webhook</span></div>
       {{ ui.shop_badge(shop) }}
     </div>
     {% if shop.status == "not_connected" %}
@@ -50,7 +50,7 @@
       {{ ui.copy_field("webhook-secret", "Signing secret", webhook_secret, is_secret=true) if webhook_secret }}
       <dl class="facts">
         <div><dt>Last event</dt><dd>{{ shop.last_event_at | format_relative_time if shop.last_event_at else "None yet" }}</dd></div>
-        <div><dt>Signature format</dt><dd>Standard Webhooks</dd></div>
+        <div><dt>Format</dt><dd>Standard Webhooks</dd></div>
       </dl>
       {% if g.caller.is_owner %}
         <div class="actions">

@@ -27,9 +27,9 @@
     {% else %}
       <h2 class="hero-label">Your automations so far</h2>
       <dl class="figures">
-        {{ ui.figure("Asked for a freebie", automations | sum("started_count")) }}
-        {{ ui.figure("Gave an email", automations | sum("email_count")) }}
-        {{ ui.figure("Opened it", automations | sum("opened_count")) }}
+        {{ ui.figure("Asked", automations | sum("started_count")) }}
+        {{ ui.figure("Gave email", automations | sum("email_count")) }}
+        {{ ui.figure("Opened", automations | sum("opened_count")) }}
       </dl>
     {% endif %}
   </section>
@@ -43,7 +43,7 @@
       </a>
     {% endmacro %}
     {{ link_row(connections_url, "instagram", "pink", "Instagram", "@" ~ social.username if social.username else "Leads and DMs", ui.social_badge(social)) }}
-    {{ link_row(connections_url, "shopping-outline", "success", "Shop", "Last event " ~ shop.last_event_at | format_relative_time if shop.last_event_at else "Orders and sign-ups", ui.shop_badge(shop)) }}
+    {{ link_row(connections_url, "shopping-outline", "success", "Shop", "Orders and sign-ups", ui.shop_badge(shop)) }}
     {{ link_row(url_for("console.automations.show_automations"), "lightning-bolt-outline", "accent", "Automations", automations | selectattr("is_active") | list | length | format_count("active keyword")) }}
     {{ link_row(url_for("console.workspace.edit_workspace"), "account-multiple-outline", "info", "Team", members | map(attribute="name") | join(", ")) }}
   </div>

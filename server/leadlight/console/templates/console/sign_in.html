@@ -1,6 +1,6 @@
 {% extends "console/entry_layout.html" %}
 {% block title %}Sign in{% endblock %}
-{% block introduction %}Manage your connections, automations and team.{% endblock %}
+{% block introduction %}Use the same account as in the app.{% endblock %}
 {% block content %}
   <form method="post" class="stack">
     {{ ui.csrf_field() }}

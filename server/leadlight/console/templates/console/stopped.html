@@ -16,7 +16,7 @@
         <li class="row">
           {{ ui.avatar(name, loop.cycle("pink", "info", "success", "warning")) }}
           <span class="row-text">
-            <strong><bdi>{{ name }}</bdi></strong>
+            <strong class="single-line"><bdi>{{ name }}</bdi></strong>
             {% if conversation.last_message %}<span class="single-line"><bdi>{{ conversation.last_message.text }}</bdi></span>{% endif %}
             <span class="caption">{{ conversation.last_message_at | format_relative_time }}</span>
           </span>
