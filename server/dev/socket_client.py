@@ -12,12 +12,15 @@ PONG = "3"
 CONNECT = "40"
 EVENT = "42"
 
+# Browsers and Android offer this. The server declines it, so this client cannot decompress.
+COMPRESSION_OFFER = "Sec-WebSocket-Extensions: permessage-deflate"
+
 
 class SocketClient:
     def __init__(self, api_url: str, token: str, timeout_seconds: float = 60) -> None:
         url = f"{api_url.replace('http', 'ws', 1)}/socket.io/?EIO=4&transport=websocket"
         self.connection = websocket.create_connection(
-            url, timeout=timeout_seconds, skip_utf8_validation=True
+            url, timeout=timeout_seconds, header=[COMPRESSION_OFFER], skip_utf8_validation=True
         )
         self.connection.recv()
         self.connection.send(CONNECT + json.dumps({"token": token}))
