@@ -60,6 +60,7 @@ class Stack:
         redis_url: str,
         wsgi_app: str = "dev.wsgi:app",
         api_workers: int = 1,
+        worker_concurrency: int = 2,
     ) -> None:
         api_port, stand_in_port = find_free_port(), find_free_port()
         self.api_url = f"http://127.0.0.1:{api_port}"
@@ -74,8 +75,8 @@ class Stack:
         }
         self.commands = {
             "api": f"gunicorn -c gunicorn.conf.py -b 127.0.0.1:{api_port} "
-            f"-w {api_workers} {wsgi_app}",
-            "worker": "celery -A dev.worker worker --concurrency 2 --beat "
+            f"-w {api_workers} --no-control-socket {wsgi_app}",
+            "worker": f"celery -A dev.worker worker --concurrency {worker_concurrency} --beat "
             f"--schedule {self.log_directory / 'schedule'}",
             "stand-ins": "dev stand-ins",
         }

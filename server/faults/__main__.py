@@ -81,7 +81,10 @@ def print_totals(checker: Checker, deadlock_count: int) -> None:
 @click.option("--seed", default=1, help="Selects the order and timing of the faults.")
 def run_faults(seed: int) -> None:
     """Inject each fault into a stream of webhooks and replies, then check the invariants."""
-    with run_datastores() as (postgres, redis), Stack(postgres.url, redis.url) as stack:
+    with (
+        run_datastores() as (postgres, redis),
+        Stack(postgres.url, redis.url, api_workers=2) as stack,
+    ):
         stack.run_dev_command("prepare", "--empty")
         stack.start("api", "worker", "stand-ins")
         engine = create_engine(create_dev_settings(postgres.url).sqlalchemy_url, pool_pre_ping=True)
