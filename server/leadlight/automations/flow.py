@@ -96,8 +96,8 @@ def queue_step(
         automation_step=step,
         comment_id=comment_id,
     )
-    queue_message(conversation, message)
     set_automation_state(conversation, AutomationState.RUNNING)
+    queue_message(conversation, message)
 
 
 def _consume_message(

@@ -4,14 +4,15 @@ import logging
 from dataclasses import replace
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
-from leadlight.accounts.connections import record_connection_activity
+from leadlight.accounts.connections import LAST_EVENT_RESOLUTION, record_connection_activity
 from leadlight.accounts.models import SocialConnection
 from leadlight.automations import flow
 from leadlight.automations.freebie_mail import enqueue_due_mail
 from leadlight.automations.models import AutomationRun
 from leadlight.change_log.service import commit_changes
+from leadlight.clock import get_current_time
 from leadlight.contacts.models import TimelineEventType
 from leadlight.contacts.service import find_and_lock_contact, get_or_create_contact, update_profile
 from leadlight.contacts.timeline import add_timeline_event
@@ -36,6 +37,10 @@ from leadlight.pipeline.progress import ensure_lead
 
 logger = logging.getLogger(__name__)
 
+_SELECT_CONNECTION = select(SocialConnection.workspace_id, SocialConnection.last_event_at).where(
+    SocialConnection.account_id == bindparam("account_id")
+)
+
 
 def apply_instagram_delivery(delivery: Delivery) -> None:
     """Apply every event that can be applied, and only then raise for one that could not."""
@@ -58,12 +63,11 @@ def apply_instagram_delivery(delivery: Delivery) -> None:
 
 
 def _apply_event(event: ActionableEvent) -> None:
-    workspace_id = db.session.scalar(
-        select(SocialConnection.workspace_id).filter_by(account_id=event.account_id)
-    )
-    if workspace_id is None:
+    connection = db.session.execute(_SELECT_CONNECTION, {"account_id": event.account_id}).first()
+    if connection is None:
         logger.info("Ignored an event for account %s, which no workspace has", event.account_id)
         return
+    workspace_id, last_event_at = connection
     conversation = None
     match event:
         case InboundMessage():
@@ -74,7 +78,8 @@ def _apply_event(event: ActionableEvent) -> None:
             _apply_comment(workspace_id, event)
         case _:
             receive_message_change(workspace_id, event)
-    record_connection_activity(SocialConnection, workspace_id)
+    if last_event_at is None or get_current_time() - last_event_at > LAST_EVENT_RESOLUTION:
+        record_connection_activity(SocialConnection, workspace_id)
     commit_changes()
     if conversation is not None:
         _enqueue_pending_work(conversation)
