@@ -221,6 +221,15 @@ test('a long draft stays on screen in the height that a keyboard leaves', async 
   await expect(page.getByRole('button', { name: 'Send' })).toBeInViewport({ ratio: 1 });
 });
 
+test('the header links to the contact, which links back', async ({ conversationPage: page }) => {
+  await pressButton(page, `View contact ${HANDLE}`);
+  await expect(page.getByRole('heading', { name: 'Nora Lind' })).toBeVisible();
+
+  await page.getByRole('button', { name: /conversation/i }).click();
+
+  await expect(getComposer(page)).toBeVisible();
+});
+
 test('a push banner opens its conversation', async ({ conversationPage: page }) => {
   await pressButton(page, 'Back');
   await page.getByRole('tab', { name: 'Home' }).click();
@@ -232,18 +241,27 @@ test('a push banner opens its conversation', async ({ conversationPage: page }) 
 });
 
 test.describe('an inbox that scrolls', () => {
+  // Beyond the initially rendered rows, where FlashList updates its anchor without a delay.
+  const SCROLL_DISTANCE = 900;
+  const VISIBLE_ROW_INDEX = 16;
+
   test.use({ workspaceOptions: { demo: true } });
 
   test.beforeEach(async ({ page, openApp }) => {
     await openApp();
     await openInbox(page);
     await getConversationRow(page, 'mika.loaf').hover();
-    await page.mouse.wheel(0, 400);
+    await page.mouse.wheel(0, SCROLL_DISTANCE);
     await expect(getConversationRow(page, 'mika.loaf')).not.toBeInViewport();
   });
 
-  test('keeps its rows in position when a conversation arrives', async ({ page, instagram }) => {
-    const row = getConversationRow(page, 'layla.khubz');
+  test('keeps its rows in position when a conversation arrives', async ({
+    page,
+    instagram,
+    ownerApi,
+  }) => {
+    const { items } = await ownerApi.get('/conversations');
+    const row = getConversationRow(page, items[VISIBLE_ROW_INDEX].contact.handle);
     const inboxTab = page.getByRole('tab', { name: /^Inbox/ });
     await row.hover();
     const expectedBox = await row.boundingBox();
@@ -260,7 +278,7 @@ test.describe('an inbox that scrolls', () => {
     instagram,
   }) => {
     const row = getConversationRow(page, 'new.baker');
-    await page.mouse.wheel(0, -400);
+    await page.mouse.wheel(0, -SCROLL_DISTANCE);
     await expect(getConversationRow(page, 'isla.and.oak')).toBeInViewport({ ratio: 1 });
     await instagram.sendDirectMessage(await instagram.createUser('new.baker'), QUESTION);
     await expect(row).toBeInViewport({ ratio: 1 });
@@ -308,6 +326,23 @@ test.describe('a conversation with more than one page', () => {
 
     await expect(page.getByRole('button', { name: 'Go to latest, 1 new' })).toBeVisible();
     expect(await visibleMessage.boundingBox()).toEqual(expectedBox);
+  });
+
+  test('keeps its scroll position when an older page arrives', async ({ page }) => {
+    const oldestLoadedMessage = getMessage(page, 'Question 21.');
+    const visibleMessage = getMessage(page, 'Question 24.');
+    const pageRoute = new Promise((resolve) => page.route(/messages\?.*cursor=/, resolve));
+    await expect(async () => {
+      await page.mouse.wheel(0, -1000);
+      await expect(oldestLoadedMessage).toBeInViewport({ ratio: 1, timeout: 300 });
+    }).toPass();
+    await visibleMessage.hover();
+    const expectedBox = await visibleMessage.boundingBox();
+
+    await (await pageRoute).continue();
+
+    await expect(getMessage(page, 'Question 20.')).toBeAttached();
+    await expect.poll(() => visibleMessage.boundingBox()).toEqual(expectedBox);
   });
 
   test('loads older messages while scrolling back', async ({ page }) => {

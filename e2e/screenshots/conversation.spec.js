@@ -68,9 +68,10 @@ test.describe('demo workspace', () => {
 
 test.describe('one contact', () => {
   const HANDLE = 'june.kitchen';
+  let june;
 
   test.beforeEach(async ({ openApp, instagram }) => {
-    const june = await instagram.createUser(HANDLE);
+    june = await instagram.createUser(HANDLE);
     const sentAt = subHours(new Date(), 3);
     await instagram.sendStoryReply(june, 'Do I flour the banneton?', { sentAt });
     await openApp();
@@ -90,6 +91,33 @@ test.describe('one contact', () => {
     await capture('token-expired');
     await pressButton(page, 'Back');
     await capture('token-expired-inbox');
+  });
+
+  test('changed messages', async ({ page, instagram, workspace, capture }) => {
+    const editedId = await instagram.sendDirectMessage(june, 'Or the liner?');
+    const unsentId = await instagram.sendDirectMessage(june, 'Wrong chat');
+    const event = {
+      sender: june,
+      recipient: { id: workspace.socialAccountId },
+      timestamp: Date.now(),
+    };
+    await instagram.sendEntry({
+      messaging: [
+        { ...event, message_edit: { mid: editedId, text: 'Or the cloth liner?', num_edit: 1 } },
+        { ...event, message: { mid: unsentId, is_deleted: true } },
+      ],
+    });
+    await instagram.sendDirectMessage(june, '', { attachments: [{ type: 'image' }] });
+    await instagram.sendEcho(june, 'Rice flour, no liner.');
+    await openConversation(page, HANDLE);
+    await page.route(MESSAGES_URL, () => {}, { times: 1 });
+    await sendReply(page, 'It never sticks.');
+    await capture('edited-unsent-sending');
+
+    await page.getByRole('article').last().hover();
+    await page.mouse.wheel(0, -300);
+    await instagram.sendDirectMessage(june, 'Thank you!');
+    await capture('scrolled-back');
   });
 
   test('offline', async ({ page, context, capture }) => {

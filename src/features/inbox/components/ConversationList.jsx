@@ -15,7 +15,7 @@ import { ConversationRow } from './ConversationRow';
 const EMPTY_STATES = {
   all: {
     title: 'No conversations',
-    message: 'DMs, story replies and keyword comments will show up here as they arrive.',
+    message: 'DMs, story replies and keyword comments will show up here.',
   },
   awaitingReply: {
     title: "You're all caught up",

@@ -59,7 +59,7 @@ function Message({ row, contact, onRetry, onSaveEmail }) {
 
   return (
     <View
-      style={[isInbound ? styles.inbound : styles.outbound, row.isFirstOfGroup && styles.group]}
+      style={[isInbound ? styles.inbound : styles.outbound, row.isLastOfGroup && styles.groupEnd]}
     >
       {Boolean(message.storyKind) && (
         <StoryContext kind={message.storyKind} url={message.storyUrl} />
@@ -122,13 +122,13 @@ const messageLayout = { gap: 3, paddingTop: 3 };
 
 const styles = StyleSheet.create({
   // FlashList ignores content padding when it aligns a short list to the bottom.
-  lastRow: { paddingBottom: spacing.md },
-  day: { paddingTop: spacing.lg },
+  lastRow: { paddingBottom: spacing.xs },
+  day: { paddingTop: spacing.md, paddingBottom: 6 },
   event: {
     alignItems: 'center',
     gap: spacing.xs,
-    paddingTop: spacing.md,
-    paddingBottom: spacing.xxs,
+    paddingTop: spacing.xs,
+    paddingBottom: 10,
     paddingHorizontal: spacing.xxl,
   },
   eventPill: {
@@ -143,6 +143,7 @@ const styles = StyleSheet.create({
   summary: { flexShrink: 1 },
   inbound: { ...messageLayout, alignItems: 'flex-start', paddingRight: '16%' },
   outbound: { ...messageLayout, alignItems: 'flex-end', paddingLeft: '16%' },
-  group: { paddingTop: 10 },
+  // The gap follows a group, so loading an older page does not move the oldest bubble.
+  groupEnd: { paddingBottom: spacing.sm },
   caption: { paddingHorizontal: spacing.xs },
 });
