@@ -31,6 +31,7 @@ class FaultInjector:
             "Redis restarted with no data": lambda: self._restart_datastore(self.redis),
             "PostgreSQL crashed": lambda: self._restart_datastore(self.postgres),
             "Socket dropped": self.sync_client.drop_socket,
+            "Socket dropped while PostgreSQL is down": self._drop_socket_during_outage,
             "Instagram timed out after delivering": lambda: self._delay_send(deliversFirst=True),
             "Instagram timed out without delivering": lambda: self._delay_send(
                 error="server_error"
@@ -46,6 +47,12 @@ class FaultInjector:
         server.kill()
         time.sleep(OUTAGE_SECONDS)
         server.start()
+
+    def _drop_socket_during_outage(self) -> None:
+        self.postgres.kill()
+        self.sync_client.drop_socket()
+        time.sleep(OUTAGE_SECONDS)
+        self.postgres.start()
 
     def _kill_worker_during_send(self) -> None:
         self._delay_send(deliversFirst=True, echo="never")

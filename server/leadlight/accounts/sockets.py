@@ -1,6 +1,7 @@
 """The Socket.IO handshake and heartbeat."""
 
 import logging
+from contextlib import suppress
 from typing import Any
 from uuid import UUID
 
@@ -15,6 +16,7 @@ from leadlight.accounts.sessions import SELECT_CALLERS, disconnect_socket, find_
 from leadlight.change_log.service import get_workspace_room
 from leadlight.clock import get_current_time
 from leadlight.database import db
+from leadlight.errors import DATABASE_OUTAGE_ERRORS
 from leadlight.extensions import socketio
 
 logger = logging.getLogger(__name__)
@@ -26,7 +28,15 @@ _session_ids_by_socket: dict[str, UUID] = {}
 
 
 def accept_socket(auth: Any = None) -> None:
-    token = auth.get("token") if isinstance(auth, dict) else None
+    try:
+        _join_workspace(auth.get("token") if isinstance(auth, dict) else None)
+    except DATABASE_OUTAGE_ERRORS as error:
+        # Any other exception leaves the handshake unanswered, and the client would never retry.
+        _session_ids_by_socket.pop(_get_socket_id(), None)
+        raise SocketRefusedError("service_unavailable") from error
+
+
+def _join_workspace(token: object) -> None:
     caller = find_caller(token) if isinstance(token, str) else None
     if caller is None:
         raise SocketRefusedError("session_expired")
@@ -43,8 +53,10 @@ def accept_socket(auth: Any = None) -> None:
 def forget_socket(reason: str) -> None:
     socket_id = _get_socket_id()
     _session_ids_by_socket.pop(socket_id, None)
-    db.session.execute(delete(SessionSocket).filter_by(socket_id=socket_id))
-    db.session.commit()
+    # An exception would keep the socket in its room. A leftover row is deleted with its session.
+    with suppress(*DATABASE_OUTAGE_ERRORS):
+        db.session.execute(delete(SessionSocket).filter_by(socket_id=socket_id))
+        db.session.commit()
 
 
 def send_heartbeats(session_ids_by_socket: dict[str, UUID]) -> None:

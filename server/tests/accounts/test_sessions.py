@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import pytest
 import time_machine
+from sqlalchemy.exc import OperationalError
 
 from leadlight.accounts.models import SessionSocket, UserSession
 from leadlight.accounts.sessions import SESSION_LIFETIME
@@ -65,6 +66,15 @@ def test_sign_out_disconnects_the_socket(client, connect_socket):
 @pytest.mark.parametrize("token", ["nonsense", None, 7])
 def test_socket_without_a_valid_token_is_refused(connect_socket, token):
     assert not connect_socket(token).is_connected()
+
+
+def test_socket_is_refused_while_the_database_is_down(client, connect_socket, monkeypatch):
+    def raise_outage(token):
+        raise OperationalError("SELECT", None, OSError())
+
+    monkeypatch.setattr("leadlight.accounts.sockets.find_caller", raise_outage)
+
+    assert not connect_socket(client.token).is_connected()
 
 
 def test_socket_receives_the_current_revision_on_connect(client, connect_socket):
