@@ -58,6 +58,9 @@ def merge_contacts(contact: Contact, email_holder: Contact) -> Contact:
 
 def _merge_leads_and_history(kept: Contact, removed: Contact) -> None:
     """Keep the earliest source and the furthest stage."""
+    # A lead may move into a custom stage here, and stage deletion locks the stage before its leads.
+    stage_ids = select(Stage.id).filter_by(workspace_id=kept.workspace_id)
+    db.session.execute(stage_ids.with_for_update(read=True, key_share=True))
     kept_lead, removed_lead = lock_lead(kept), lock_lead(removed)
     _move_rows(Note, NOTE, kept, removed.id)
     _move_rows(TimelineEvent, TIMELINE_EVENT, kept, removed.id)
