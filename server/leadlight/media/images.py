@@ -1,9 +1,10 @@
 """Decoding and re-encoding of images. These functions are CPU-bound."""
 
 import io
+import struct
 from dataclasses import dataclass
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image
 from pillow_heif import register_heif_opener
 
 register_heif_opener()
@@ -13,6 +14,16 @@ ACCEPTED_FORMATS = ("JPEG", "PNG", "HEIF", "AVIF", "WEBP", "GIF")
 MAX_PIXEL_COUNT = 64_000_000
 MAX_STORED_EDGE = 4096
 JPEG_QUALITY = 90
+
+_TRANSPOSE_BY_ORIENTATION = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
 
 
 class InvalidImageError(ValueError):
@@ -49,7 +60,6 @@ def _decode_image(content: bytes, max_edge: int) -> tuple[Image.Image, str | Non
         source = Image.open(io.BytesIO(content), formats=ACCEPTED_FORMATS)
         if source.width * source.height > MAX_PIXEL_COUNT:
             raise Image.DecompressionBombError
-        ImageOps.exif_transpose(source, in_place=True)
         image = _convert_to_rgb(source)
     except Image.DecompressionBombError as error:
         raise InvalidImageError(f"must have at most {MAX_PIXEL_COUNT} pixels") from error
@@ -58,10 +68,24 @@ def _decode_image(content: bytes, max_edge: int) -> tuple[Image.Image, str | Non
         formats = ", ".join(ACCEPTED_FORMATS)
         raise InvalidImageError(f"must be a complete image in one of: {formats}") from error
     image.thumbnail((max_edge, max_edge), Image.Resampling.LANCZOS)
+    if (transpose := _read_exif_transpose(source)) is not None:
+        image = image.transpose(transpose)
     # A greyscale or CMYK profile does not describe the converted pixels.
     has_rgb_profile = source.mode in ("RGB", "RGBA", "P")
     image.info = {"icc_profile": source.info.get("icc_profile") if has_rgb_profile else None}
     return image, source.format
+
+
+def _read_exif_transpose(image: Image.Image) -> Image.Transpose | None:
+    """Return the operation that makes `image` upright, or None if its orientation is unreadable.
+
+    `ImageOps.exif_transpose` also rewrites the other tags, and raises on any malformed one.
+    """
+    try:
+        orientation = image.getexif().get(ExifTags.Base.Orientation, 1)
+    except (SyntaxError, IndexError, ValueError, struct.error):
+        return None
+    return _TRANSPOSE_BY_ORIENTATION.get(orientation)
 
 
 def _convert_to_rgb(image: Image.Image) -> Image.Image:

@@ -2,7 +2,7 @@ import io
 from uuid import uuid4
 
 import pytest
-from PIL import ExifTags, Image, ImageCms
+from PIL import ExifTags, Image, ImageCms, ImageOps
 
 from leadlight.media.models import Media
 from leadlight.media.service import MAX_FILE_BYTES
@@ -53,6 +53,36 @@ def test_exif_orientation_is_applied(client, image_format):
     image = store_and_decode(client, encode_image(image_format, exif=exif.tobytes()))
 
     assert image.size == (20, 40)
+
+
+@pytest.mark.parametrize("orientation", range(1, 9))
+def test_every_orientation_matches_pillow(client, orientation):
+    source = Image.frombytes("RGB", (3, 2), bytes(range(18)))
+    source.getexif()[ExifTags.Base.Orientation] = orientation
+    output = io.BytesIO()
+    source.save(output, "PNG", exif=source.getexif())
+
+    image = store_and_decode(client, output.getvalue())
+
+    assert image.tobytes() == ImageOps.exif_transpose(source).tobytes()
+
+
+def test_orientation_is_applied_despite_another_malformed_tag(client):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    exif[ExifTags.Base.Make] = "Phone"
+    # Renumbers the text tag Make (0x010F) as XPosition (0x011E), whose type is rational.
+    malformed_exif = exif.tobytes().replace(b"\x01\x0f", b"\x01\x1e")
+
+    image = store_and_decode(client, encode_image("JPEG", exif=malformed_exif))
+
+    assert image.size == (20, 40)
+
+
+def test_unreadable_exif_is_ignored(client):
+    image = store_and_decode(client, encode_image("PNG", exif=b"Exif\0\0not a TIFF header"))
+
+    assert image.size == (40, 20)
 
 
 @pytest.mark.parametrize("image_format", ["JPEG", "PNG", "HEIF", "WEBP"])
