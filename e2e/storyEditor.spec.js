@@ -42,7 +42,10 @@ test('acceptance check 7: pinched and rotated text keeps its scale and rotation 
 
   const expected = { scale: expect.closeTo(1.5, 1), rotation: expect.closeTo(30, 0) };
   expect(await readRenderedTransform(layer)).toEqual(expected);
-  await expect(editor.canvas.getByText('Launch day')).toHaveCSS('font-family', /CourierPrime/);
+  await expect(editor.canvas.getByText('Launch day').last()).toHaveCSS(
+    'font-family',
+    /CourierPrime/,
+  );
   await expectSyncedLayers(editor, [{ ...expected, payload: { fontIndex: 4 } }]);
 });
 
@@ -91,6 +94,25 @@ test('dragging a layer onto the bin deletes it', async ({ editor }) => {
   await editor.dragOnCanvas([0.5, 0.5], [0.5, 0.91]);
 
   await expect(editor.getLayer('Sticker: Fire')).toHaveCount(0);
+});
+
+test('a drag that the system cancels over the bin deletes nothing', async ({
+  editor,
+  cdpSession,
+}) => {
+  await editor.openStoryWith([{ layers: [buildSticker('fire')] }]);
+  for (const [type, y] of [
+    ['touchStart', 0.5],
+    ['touchMove', 0.7],
+    ['touchMove', 0.91],
+  ]) {
+    const touchPoints = [await editor.getCanvasPoint(0.5, y)];
+    await cdpSession.send('Input.dispatchTouchEvent', { type, touchPoints });
+  }
+
+  await cdpSession.send('Input.dispatchTouchEvent', { type: 'touchCancel', touchPoints: [] });
+
+  await expectSyncedLayers(editor, [{ y: expect.closeTo(0.91) }]);
 });
 
 test('tapping text edits it again', async ({ editor, page }) => {

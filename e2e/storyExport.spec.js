@@ -35,6 +35,19 @@ test('acceptance check 8: exporting two frames saves two 1080×1920 PNGs in orde
   expect(images.map((image) => getColorAt(image, 0.9999, 0.9999))).toEqual(['#DC2626', '#2563EB']);
 });
 
+test('a solid highlight fits each typed line', async ({ editor, page }) => {
+  const text = 'A much longer line\nI';
+  const layer = buildTextLayer({ text, color: '#00FF00', highlight: 'solid' });
+  await editor.openStoryWith([{ background: '#0000FF', layers: [layer] }]);
+
+  await editor.exportStory();
+
+  const [image] = await readSavedImages(page);
+  const firstLineColor = getColorAt(image, 0.2, 0.44);
+  const secondLineColor = getColorAt(image, 0.2, 0.54);
+  expect([firstLineColor, secondLineColor]).toEqual(['#00FF00', '#0000FF']);
+});
+
 test('a photo is exported while offline', async ({ editor, page }) => {
   await editor.openStoryWith([{}]);
   await page.context().setOffline(true);

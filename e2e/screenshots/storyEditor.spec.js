@@ -19,7 +19,7 @@ const FRAMES = [
         { y: 0.22, rotation: -5 },
       ),
       buildTextLayer(
-        { text: 'Your first loaf, by sunrise', fontIndex: 1, fontSize: 124 },
+        { text: 'Your first loaf,\nby sunrise', fontIndex: 1, fontSize: 124 },
         { y: 0.36 },
       ),
       buildTextLayer(

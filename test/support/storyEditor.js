@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createFrame } from '../../src/features/stories/document/factories';
 import { insertFrames } from '../../src/features/stories/document/operations';
@@ -15,13 +15,23 @@ export const PICKED_PHOTO = {
   type: 'image/jpeg',
 };
 
+async function layOutCanvas() {
+  fireEvent(await screen.findByTestId('canvas-stage'), 'layout', STAGE_LAYOUT);
+}
+
 /** Opens the editor on a new story. Each of `frames` is `{background?, layers?}`. */
 export async function renderEditor({ frames = [{}], ...options } = {}) {
   const server = mockStoryServer();
   const storyId = await addLocalStory({ frames: insertFrames([], frames.map(createFrame)) });
   const view = await renderScreen(StoryEditorScreen, { params: { storyId }, ...options });
-  fireEvent(await screen.findByTestId('canvas-stage'), 'layout', STAGE_LAYOUT);
-  return { ...view, server, storyId };
+  await layOutCanvas();
+  return { ...view, server, storyId, routeName: view.getCurrentRoute().name };
+}
+
+/** Opens the story of a `renderEditor` result again, after the editor has been closed. */
+export async function reopenEditor({ navigationRef, routeName, storyId }) {
+  act(() => navigationRef.navigate(routeName, { storyId }));
+  await layOutCanvas();
 }
 
 export function pressButton(name) {

@@ -18,7 +18,7 @@ export function PhotoSelector({ photos, selectedKeys, isFull, isImporting, onTog
     >
       <Pressable
         aria-label="Add from library"
-        disabled={isFull}
+        disabled={isFull || isImporting}
         style={[styles.tile, styles.addTile]}
         onPress={onAdd}
       >

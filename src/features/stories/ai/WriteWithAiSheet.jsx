@@ -71,7 +71,7 @@ export function WriteWithAiSheet({ isOpen, frames, onWritten, onClose }) {
 
   const photoCount = selection.selectedPhotos.length;
   const isPromptTooLong = Array.from(prompt).length > MAX_PROMPT_LENGTH;
-  const canWrite = isOnline && photoCount > 0 && !isPromptTooLong;
+  const canWrite = isOnline && photoCount > 0 && !selection.isImporting && !isPromptTooLong;
 
   function startWriting() {
     Keyboard.dismiss();

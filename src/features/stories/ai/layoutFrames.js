@@ -7,7 +7,7 @@ import {
 import { CANVAS_HEIGHT, SAFE_AREA_BOTTOM, SAFE_AREA_TOP } from '../document/format';
 import { getFontIndex } from '../renderer/fonts';
 import { BLACK, BUTTER, WHITE } from '../renderer/palette';
-import { balanceLines, estimateTextHeight } from './textMetrics';
+import { balanceLines, estimateTextHeight } from '../renderer/textMetrics';
 
 /** In canvas units. */
 const BLOCK_GAP = 24;

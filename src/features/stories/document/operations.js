@@ -3,6 +3,7 @@
  * memoised components skip them, and an edit with no effect returns its input.
  */
 import { cloneLayer } from './factories';
+import { MAX_TEXT_LENGTH } from './format';
 
 const DUPLICATE_OFFSET = 0.03;
 
@@ -83,9 +84,19 @@ export function removeLayer(frame, layerId) {
     : frame;
 }
 
+/** The server refuses NUL and an unpaired surrogate, both of which pasted text can contain. */
+function isStorableCharacter(character) {
+  const codePoint = character.codePointAt(0);
+  return codePoint !== 0 && (codePoint < 0xd800 || codePoint > 0xdfff);
+}
+
+function sanitizeText(text) {
+  return Array.from(text).filter(isStorableCharacter).slice(0, MAX_TEXT_LENGTH).join('').trim();
+}
+
 /** Stores a text layer, or removes it when its text is blank. */
 export function putTextLayer(frame, layer) {
-  const text = layer.payload.text.trim();
+  const text = sanitizeText(layer.payload.text);
   return text
     ? putLayer(frame, { ...layer, payload: { ...layer.payload, text } })
     : removeLayer(frame, layer.id);

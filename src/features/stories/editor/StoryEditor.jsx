@@ -9,7 +9,7 @@ import { findFreePosition } from '../document/queries';
 import { ExportSheet } from '../export/ExportSheet';
 import { ExportStage } from '../export/ExportStage';
 import { useStoryExport } from '../export/useStoryExport';
-import { BACKGROUNDS, INK_COLORS, WHITE } from '../renderer/palette';
+import { BACKGROUNDS, getDefaultInkColor, INK_COLORS } from '../renderer/palette';
 import { CanvasStage } from './canvas/CanvasStage';
 import { LayerCanvas } from './canvas/LayerCanvas';
 import { PenSurface } from './canvas/PenSurface';
@@ -30,7 +30,7 @@ import { useFrameHistory } from './useFrameHistory';
 import { useLayerActions } from './useLayerActions';
 import { usePhotoImport } from './usePhotoImport';
 
-const DEFAULT_PEN = { color: WHITE, width: 14 };
+const DEFAULT_PEN_WIDTH = 14;
 const MAX_PHOTOS_PER_IMPORT = 6;
 
 export function StoryEditor({ story, syncStatus, remoteUpdateCount, saveFrames, onBack }) {
@@ -38,20 +38,22 @@ export function StoryEditor({ story, syncStatus, remoteUpdateCount, saveFrames, 
   const [canvasWidth, setCanvasWidth] = useState(0);
   const [selectedLayerId, selectLayer] = useState(null);
   const [sheetName, setSheetName] = useState(null);
-  const [pen, setPen] = useState(DEFAULT_PEN);
+  const [penColor, setPenColor] = useState(null);
+  const [penWidth, setPenWidth] = useState(DEFAULT_PEN_WIDTH);
 
   const feedback = useGestureFeedback();
   const history = useFrameHistory({ frames, saveFrames, remoteUpdateCount });
+  const frame = history.activeFrame;
   const frameActions = useFrameActions(frames, history);
   const layerActions = useLayerActions(history.editFrames, selectLayer);
   const { tool, openTool, openTextTool, setTextLayer, closeTool } = useEditorTool();
   const storyExport = useStoryExport(story);
   const { importPhotos, isImporting } = usePhotoImport({
-    onImport: layerActions.addPhotos,
+    onImport: (photos) => layerActions.addPhotos(frame.id, photos),
     onAccessDenied: () => setSheetName('photoAccess'),
   });
 
-  const frame = history.activeFrame;
+  const pen = { color: penColor ?? getDefaultInkColor(frame), width: penWidth };
   const selectedLayer = tool ? undefined : findLayer(frame, selectedLayerId);
   const openFrameMenu = useCallback(() => setSheetName('frameMenu'), []);
   const getSheetProps = (name) => ({
@@ -72,7 +74,8 @@ export function StoryEditor({ story, syncStatus, remoteUpdateCount, saveFrames, 
   );
 
   function addText() {
-    openTextTool(createTextLayer({ text: '' }, findFreePosition(frame)));
+    const payload = { text: '', color: getDefaultInkColor(frame) };
+    openTextTool(createTextLayer(payload, findFreePosition(frame)));
   }
 
   function saveText(layer) {
@@ -92,6 +95,7 @@ export function StoryEditor({ story, syncStatus, remoteUpdateCount, saveFrames, 
     {
       icon: 'image-outline',
       label: 'Add photo',
+      disabled: isImporting,
       onPress: () => importPhotos(MAX_PHOTOS_PER_IMPORT),
     },
     { icon: 'draw', label: 'Draw', onPress: () => openTool('pen') },
@@ -108,7 +112,9 @@ export function StoryEditor({ story, syncStatus, remoteUpdateCount, saveFrames, 
         onBack={onBack}
         onDone={closeTool}
       />
-      {tool?.name === 'pen' && <PenWidthSlider pen={pen} feedback={feedback} onChange={setPen} />}
+      {tool?.name === 'pen' && (
+        <PenWidthSlider width={penWidth} feedback={feedback} onChange={setPenWidth} />
+      )}
       {!tool && <CanvasHint frame={frame} isImporting={isImporting} />}
       {selectedLayer ? (
         <LayerToolbar
@@ -160,7 +166,7 @@ export function StoryEditor({ story, syncStatus, remoteUpdateCount, saveFrames, 
               history={history}
               swatches={INK_COLORS}
               value={pen.color}
-              onChange={(color) => setPen({ ...pen, color })}
+              onChange={setPenColor}
             />
           )}
           {tool?.name === 'background' && (

@@ -1,10 +1,12 @@
-import { Pressable, ScrollView, StyleSheet, Text, TextInput, View } from 'react-native';
+import { useState } from 'react';
+import { Pressable, ScrollView, StyleSheet, TextInput, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../../../design-system';
 import { CANVAS_WIDTH, MAX_FONT_SIZE, MAX_TEXT_LENGTH, MIN_FONT_SIZE } from '../document/format';
 import { INK_COLORS, isLightColor } from '../renderer/palette';
+import { TextHighlight } from '../renderer/TextHighlight';
 import { FLEX_ALIGNMENTS, getTextStyles, MAX_TEXT_WIDTH } from '../renderer/textStyle';
 import { FontChips } from './controls/FontChips';
 import { SizeSlider } from './controls/SizeSlider';
@@ -27,21 +29,18 @@ const HIGHLIGHTS = {
   translucent: { label: 'soft', icon: 'alpha-a-circle', next: 'none' },
 };
 
-/** An input that looks and wraps like the layer. An invisible copy sizes it and the highlight. */
+/** An input that looks and wraps like the layer. `TextHighlight` gives it its height. */
 function StyledTextInput({ payload, unitSize, onChangeText }) {
   const textStyles = getTextStyles(payload, unitSize);
-  // A trailing line break adds a line to the input, but to a Text only if a character follows.
-  const sizingText = payload.text ? payload.text.replace(/\n$/, '\n ') : PLACEHOLDER;
+  const sizingPayload = payload.text
+    ? payload
+    : { ...payload, text: PLACEHOLDER, highlight: 'none' };
 
   return (
     <View
       style={{ width: MAX_TEXT_WIDTH * unitSize, alignItems: FLEX_ALIGNMENTS[payload.alignment] }}
     >
-      <View aria-hidden style={[styles.highlight, payload.text !== '' && textStyles.box]}>
-        <Text allowFontScaling={false} style={[textStyles.text, styles.sizingText]}>
-          {sizingText}
-        </Text>
-      </View>
+      <TextHighlight payload={sizingPayload} unitSize={unitSize} />
       <TextInput
         autoFocus
         multiline
@@ -72,6 +71,7 @@ export function TextToolScrim({ payload }) {
 /** Edits a text `layer` over the dimmed canvas, calling `onChange(layer)` on each change. */
 export function TextTool({ layer, canvasWidth, onChange, onDone }) {
   const insets = useSafeAreaInsets();
+  const [inputAreaHeight, setInputAreaHeight] = useState(Infinity);
   const { payload } = layer;
   const alignment = ALIGNMENTS[payload.alignment];
   const highlight = HIGHLIGHTS[payload.highlight];
@@ -101,11 +101,14 @@ export function TextTool({ layer, canvasWidth, onChange, onDone }) {
         keyboardVerticalOffset={-insets.bottom}
         style={styles.fill}
       >
-        <View style={[styles.header, { marginTop: insets.top }]}>
+        <View style={[styles.header, { minWidth: canvasWidth, marginTop: insets.top }]}>
           <ToolButtons tools={tools} />
           <DoneButton onPress={onDone} />
         </View>
-        <View style={styles.inputArea}>
+        <View
+          style={styles.fill}
+          onLayout={(event) => setInputAreaHeight(event.nativeEvent.layout.height)}
+        >
           <ScrollView
             keyboardShouldPersistTaps="always"
             contentContainerStyle={styles.inputContent}
@@ -123,6 +126,7 @@ export function TextTool({ layer, canvasWidth, onChange, onDone }) {
               value={payload.fontSize}
               minimum={MIN_FONT_SIZE}
               maximum={MAX_FONT_SIZE}
+              maxHeight={inputAreaHeight}
               onChange={(fontSize) => changePayload({ fontSize })}
             />
           </View>
@@ -148,12 +152,16 @@ const styles = StyleSheet.create({
   darkScrim: { backgroundColor: editorColors.darkScrim },
   lightScrim: { backgroundColor: editorColors.lightScrim },
   fill: { flex: 1 },
-  header: { flexDirection: 'row', paddingTop: spacing.sm, paddingHorizontal: spacing.xxl },
-  inputArea: { flex: 1, justifyContent: 'center' },
+  header: { flexDirection: 'row', alignSelf: 'center', padding: spacing.sm, paddingBottom: 0 },
   inputContent: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
-  highlight: { maxWidth: '100%' },
-  sizingText: { opacity: 0 },
   input: { textAlignVertical: 'top', overflow: 'hidden', outlineStyle: 'solid', outlineWidth: 0 },
-  slider: { position: 'absolute', left: 0 },
+  slider: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 0,
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
+  },
   footer: { gap: spacing.xs, paddingVertical: spacing.sm },
 });

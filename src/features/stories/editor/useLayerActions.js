@@ -29,7 +29,14 @@ export function useLayerActions(editFrames, selectLayer) {
     return {
       addSticker: (stickerId, position) => addAndSelect(createStickerLayer(stickerId, position)),
       duplicateLayer: (layer) => addAndSelect(createOffsetCopy(layer)),
-      addPhotos: (photos) => editFrame((frame) => addPhotos(frame, photos)),
+      /** An import takes seconds, during which another frame can become the active one. */
+      addPhotos(frameId, photos) {
+        editFrames((frames, activeFrameId) => {
+          const hasFrame = frames.some((frame) => frame.id === frameId);
+          const targetId = hasFrame ? frameId : activeFrameId;
+          return updateFrame(frames, targetId, (frame) => addPhotos(frame, photos));
+        });
+      },
       addStroke: (layerId, stroke) => editFrame((frame) => addStroke(frame, layerId, stroke)),
       saveText: (layer, sessionId) => editFrame((frame) => putTextLayer(frame, layer), sessionId),
       setBackground: (background) => editFrame((frame) => setBackground(frame, background)),

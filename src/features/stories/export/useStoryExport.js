@@ -97,7 +97,12 @@ export function useStoryExport(story) {
         setState({ status: 'sharingNotConfigured' });
         return;
       }
-      if (!(await storySharing.isAppInstalled())) {
+      const signal = task.start();
+      const isAppInstalled = await storySharing.isAppInstalled().catch(() => false);
+      if (signal.aborted) {
+        return;
+      }
+      if (!isAppInstalled) {
         setState({ status: 'appMissing' });
         return;
       }

@@ -1,8 +1,17 @@
 import { PixelRatio, StyleSheet, Text, View } from 'react-native';
 
+import { TextHighlight } from './TextHighlight';
+import { estimateTextHeight } from './textMetrics';
 import { getTextStyles, MAX_TEXT_WIDTH } from './textStyle';
 
 const MAX_OVERSAMPLING = 3;
+/** In pixels. iOS keeps a bitmap of the whole text, for each thumbnail too. */
+const MAX_OVERSAMPLED_HEIGHT = 3000;
+
+function getOversampling({ scale, payload }) {
+  const heightLimit = Math.floor(MAX_OVERSAMPLED_HEIGHT / estimateTextHeight(payload));
+  return Math.min(Math.ceil(scale), MAX_OVERSAMPLING, Math.max(heightLimit, 1));
+}
 
 /**
  * Text is laid out in whole multiples of the export's pixels and then scaled to
@@ -10,9 +19,9 @@ const MAX_OVERSAMPLING = 3;
  * could break lines differently on the canvas and in the export.
  */
 export function TextContent({ layer, unitSize, onMeasure }) {
-  const oversampling = Math.min(Math.ceil(layer.scale), MAX_OVERSAMPLING);
-  const layoutUnitSize = oversampling / PixelRatio.get();
+  const layoutUnitSize = getOversampling(layer) / PixelRatio.get();
   const textStyles = getTextStyles(layer.payload, layoutUnitSize);
+  const width = MAX_TEXT_WIDTH * layoutUnitSize;
 
   const reportSize = ({ nativeEvent: { layout } }) =>
     onMeasure?.({
@@ -23,24 +32,19 @@ export function TextContent({ layer, unitSize, onMeasure }) {
   return (
     <View
       aria-hidden
-      style={[
-        styles.container,
-        {
-          width: MAX_TEXT_WIDTH * layoutUnitSize,
-          transform: [{ scale: unitSize / layoutUnitSize }],
-        },
-      ]}
+      style={[styles.container, { width, transform: [{ scale: unitSize / layoutUnitSize }] }]}
     >
-      <View style={[styles.box, textStyles.box]} onLayout={reportSize}>
-        <Text allowFontScaling={false} style={textStyles.text}>
+      <TextHighlight payload={layer.payload} unitSize={layoutUnitSize} onLayout={reportSize}>
+        {/* Android clips glyphs at the horizontal padding, so the text takes the full width. */}
+        <Text allowFontScaling={false} style={[styles.text, textStyles.text, { width }]}>
           {layer.payload.text}
         </Text>
-      </View>
+      </TextHighlight>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { position: 'absolute', alignItems: 'center' },
-  box: { maxWidth: '100%' },
+  text: { position: 'absolute', top: 0 },
 });

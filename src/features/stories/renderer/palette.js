@@ -1,5 +1,6 @@
 /** Colours of story content. They are independent of the app's theme. */
 import { DEFAULT_BACKGROUND } from '../document/format';
+import { parseBackground } from '../document/queries';
 
 export const WHITE = '#FFFFFF';
 export const BLACK = '#15111F';
@@ -54,4 +55,10 @@ export function isLightColor(color) {
 
 export function getContrastingColor(color) {
   return isLightColor(color) ? BLACK : WHITE;
+}
+
+/** Returns the colour in which new text and pen strokes are visible on `frame`. */
+export function getDefaultInkColor({ background, layers }) {
+  const hasPhoto = layers.some((layer) => layer.kind === 'photo');
+  return !hasPhoto && parseBackground(background).every(isLightColor) ? BLACK : WHITE;
 }

@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import { STORY_FONTS } from './fonts';
 import { BLACK, getContrastingColor, isLightColor, WHITE } from './palette';
 
@@ -30,25 +32,44 @@ function getTextColors({ color, highlight }) {
 }
 
 /**
- * Returns the styles of a text payload's glyphs and of the highlight box
- * around them. `unitSize` is the size of one canvas unit in dp.
+ * Returns how far the platform draws glyphs above the centre of their line, in
+ * em. iOS shortens a line by its ascent alone, where Android shortens both sides.
+ */
+function getGlyphRise({ lineHeight, naturalLineHeight }) {
+  return Platform.OS === 'ios' ? Math.max(naturalLineHeight - lineHeight, 0) / 2 : 0;
+}
+
+/**
+ * Returns the styles of a text payload's bounding box, highlight and glyphs.
+ * `unitSize` is the size of one canvas unit in dp.
  */
 export function getTextStyles(payload, unitSize) {
-  const { fontFamily, lineHeight } = STORY_FONTS[payload.fontIndex];
+  const font = STORY_FONTS[payload.fontIndex];
   const { color, backgroundColor } = getTextColors(payload);
   const fontSize = payload.fontSize * unitSize;
   const padding = getTextPadding(payload.fontSize);
+  const paddingHorizontal = padding.horizontal * unitSize;
+  const paddingVertical = padding.vertical * unitSize;
+  const glyphRise = getGlyphRise(font) * fontSize;
   return {
-    box: { backgroundColor, borderRadius: padding.horizontal * 0.75 * unitSize },
-    // The padding belongs to the text, so that overhanging glyphs are not clipped.
+    box: { paddingVertical },
+    highlight: {
+      top: -paddingVertical,
+      bottom: -paddingVertical,
+      // A larger radius would leave a notch between the boxes of adjacent lines.
+      borderRadius: paddingVertical * 1.2,
+      backgroundColor,
+    },
+    // The text has its own padding, so that overhanging glyphs are not clipped.
     text: {
       color,
-      fontFamily,
+      fontFamily: font.fontFamily,
       fontSize,
-      lineHeight: fontSize * lineHeight,
+      lineHeight: fontSize * font.lineHeight,
       textAlign: payload.alignment,
-      paddingHorizontal: padding.horizontal * unitSize,
-      paddingVertical: padding.vertical * unitSize,
+      paddingHorizontal,
+      paddingTop: paddingVertical + glyphRise,
+      paddingBottom: paddingVertical - glyphRise,
       includeFontPadding: false,
     },
   };

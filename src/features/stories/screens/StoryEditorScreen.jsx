@@ -13,6 +13,7 @@ export function StoryEditorScreen({ navigation, route }) {
 
   useEffect(() => {
     if (isDeleted) {
+      showToast({ tone: 'warning', message: 'This story was deleted on another device.' });
       navigation.goBack();
     }
   }, [isDeleted, navigation]);

@@ -29,6 +29,7 @@ async function openSheetWithPhotos(photoCount, editorOptions) {
   pressButton('Write with AI');
   pressButton('Add from library');
   await screen.findAllByRole('checkbox');
+  return { services };
 }
 
 const getWriteButton = () => screen.getByRole('button', { name: 'Write frames' });
@@ -109,6 +110,15 @@ test('is disabled without a photo', async () => {
   await renderEditor();
 
   pressButton('Write with AI');
+
+  expect(getWriteButton()).toBeDisabled();
+});
+
+test('is disabled until the picked photos have been imported', async () => {
+  const { services } = await openSheetWithPhotos(1);
+  services.photoPicker.pickPhotos = () => createDeferred().promise;
+
+  pressButton('Add from library');
 
   expect(getWriteButton()).toBeDisabled();
 });

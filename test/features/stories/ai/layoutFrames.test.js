@@ -1,5 +1,5 @@
 import { layoutWrittenFrames } from '../../../../src/features/stories/ai/layoutFrames';
-import { estimateTextHeight } from '../../../../src/features/stories/ai/textMetrics';
+import { estimateTextHeight } from '../../../../src/features/stories/renderer/textMetrics';
 import {
   CANVAS_HEIGHT,
   SAFE_AREA_BOTTOM,

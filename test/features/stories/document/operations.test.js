@@ -9,6 +9,7 @@ import {
   MAX_FRAME_COUNT,
   MAX_LAYERS_PER_FRAME,
   MAX_STROKE_POINTS_PER_STORY,
+  MAX_TEXT_LENGTH,
 } from '../../../../src/features/stories/document/format';
 import { findLimitViolation } from '../../../../src/features/stories/document/limits';
 import {
@@ -96,6 +97,16 @@ describe('layers', () => {
     const blankLayer = { ...layer, payload: { ...layer.payload, text: ' \n ' } };
 
     expect(putTextLayer(createFrame({ layers: [layer] }), blankLayer).layers).toEqual([]);
+  });
+
+  test.each([
+    ['the NUL character', 'a\0b', 'ab'],
+    ['an unpaired surrogate', '🔥a\ud83d', '🔥a'],
+    ['characters beyond the limit', '🔥'.repeat(MAX_TEXT_LENGTH + 1), '🔥'.repeat(MAX_TEXT_LENGTH)],
+  ])('text is stored without %s', (_, text, expectedText) => {
+    const { layers } = putTextLayer(createFrame(), createTextLayer({ text }));
+
+    expect(layers[0].payload.text).toBe(expectedText);
   });
 });
 

@@ -8,7 +8,7 @@ import {
 } from '../../../../src/features/stories/document/factories';
 import { MAX_FRAME_COUNT } from '../../../../src/features/stories/document/format';
 import { ROUTES } from '../../../../src/navigation/routes';
-import { emitEvent } from '../../../support';
+import { createDeferred, emitEvent } from '../../../support';
 import {
   countFrames,
   listLayerLabels,
@@ -16,6 +16,7 @@ import {
   PICKED_PHOTO,
   pressButton,
   renderEditor,
+  reopenEditor,
 } from '../../../support/storyEditor';
 
 const SYNC_TIMEOUT = { timeout: 10_000 };
@@ -36,6 +37,14 @@ function addSticker(name) {
 function chooseFromFrameMenu(frameLabel, actionLabel) {
   performAccessibilityAction(frameLabel, 'activate');
   pressButton(actionLabel);
+}
+
+async function startSlowImport(options) {
+  const selection = createDeferred();
+  const photoPicker = { pickPhotos: () => selection.promise };
+  const editor = await renderEditor({ ...options, services: { photoPicker } });
+  pressButton('Add photo');
+  return { editor, finishImport: () => act(async () => selection.resolve([PICKED_PHOTO])) };
 }
 
 function expectSyncedFrames({ server, storyId }, expectedFrames) {
@@ -67,6 +76,18 @@ describe('text', () => {
       fontSize: 104,
     };
     await expectSyncedFrames(editor, [{ layers: [{ payload }] }]);
+  });
+
+  test.each([
+    ['#FBF3E4', '#15111F'],
+    ['#5B21B6,#FDBA74', '#FFFFFF'],
+  ])('on the background %s starts in the colour %s', async (background, color) => {
+    const editor = await renderEditor({ frames: [{ background }] });
+
+    pressButton('Add text');
+    typeText('Hello');
+
+    await expectSyncedFrames(editor, [{ layers: [{ payload: { color } }] }]);
   });
 
   test('typed in one go is one undo step', async () => {
@@ -171,6 +192,26 @@ describe('layers', () => {
     await waitFor(() => expect(listLayerLabels()).toEqual(['Photo', 'Sticker: Fire']));
   });
 
+  test('a slow import adds its photo to the frame on which it started', async () => {
+    const { editor, finishImport } = await startSlowImport({ frames: [{}, {}] });
+    performAccessibilityAction('Frame 2', 'activate');
+
+    await finishImport();
+
+    await expectSyncedFrames(editor, [{ layers: [{ kind: 'photo' }] }, { layers: [] }]);
+  });
+
+  test('an import that outlasts the editor does not overwrite later edits', async () => {
+    const { editor, finishImport } = await startSlowImport();
+    pressButton('Back');
+    await reopenEditor(editor);
+    addSticker('Rocket');
+
+    await finishImport();
+
+    expect(listLayerLabels()).toEqual(['Sticker: Rocket']);
+  });
+
   test('denied photo access offers to open Settings', async () => {
     const { services } = await renderEditor();
     services.photoPicker.isDenied = true;
@@ -252,7 +293,7 @@ describe('changes from another device', () => {
     expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
   });
 
-  test('a deletion closes the editor', async () => {
+  test('a deletion closes the editor and says why', async () => {
     const { server, storyId, getCurrentRoute } = await renderEditor();
     await screen.findByText('Saved', {}, SYNC_TIMEOUT);
 
@@ -260,5 +301,6 @@ describe('changes from another device', () => {
     await emitEvent('story.updated', { removedId: storyId });
 
     await waitFor(() => expect(getCurrentRoute().name).toBe(ROUTES.TABS));
+    expect(screen.getByText('This story was deleted on another device.')).toBeOnTheScreen();
   });
 });

@@ -118,6 +118,20 @@ test('sharing without the stories app shows "Install the app to share."', async 
   expect(services.storySharing.sharedUris).toEqual([]);
 });
 
+test('closing the sheet during the check for the stories app shares nothing', async () => {
+  const installCheck = createDeferred();
+  const { services } = await renderEditor();
+  services.storySharing.isAppInstalled = () => installCheck.promise;
+  pressButton('Share');
+
+  pressButton('Close');
+  await act(async () => installCheck.resolve(true));
+
+  await expect(
+    waitFor(() => expect(captureRef).toHaveBeenCalled(), { timeout: 300 }),
+  ).rejects.toThrow();
+});
+
 test('sharing in a build without an app ID says that it is not set up', async () => {
   const { services } = await renderEditor();
   services.storySharing.isConfigured = false;

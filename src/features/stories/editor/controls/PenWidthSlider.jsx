@@ -8,15 +8,15 @@ import { SizeSlider } from './SizeSlider';
 const MIN_PEN_WIDTH = 4;
 const MAX_PEN_WIDTH = 90;
 
-export function PenWidthSlider({ pen, feedback, onChange }) {
+export function PenWidthSlider({ width, feedback, onChange }) {
   return (
     <FadingControls feedback={feedback} style={styles.slider}>
       <SizeSlider
         label="Pen width"
-        value={pen.width}
+        value={width}
         minimum={MIN_PEN_WIDTH}
         maximum={MAX_PEN_WIDTH}
-        onChange={(width) => onChange({ ...pen, width })}
+        onChange={onChange}
       />
     </FadingControls>
   );

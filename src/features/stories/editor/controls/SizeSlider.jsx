@@ -6,16 +6,20 @@ import { MIN_TOUCH_TARGET, radii, useTheme } from '../../../../design-system';
 import { editorColors } from '../editorColors';
 import { clampValue } from '../gestures/transformMath';
 
-const TRACK_HEIGHT = 160;
+const MAX_TRACK_HEIGHT = 160;
 const TRACK_WIDTH = 14;
-const TRACK_PATH = `M0 4Q0 0 4 0H10Q14 0 14 4L8 ${TRACK_HEIGHT}H6Z`;
+const TRACK_PATH = `M0 4Q0 0 4 0H10Q14 0 14 4L8 ${MAX_TRACK_HEIGHT}H6Z`;
 const THUMB_SIZE = 24;
 const ACCESSIBILITY_STEP_COUNT = 10;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
-/** A vertical slider for an integer `value`, with `maximum` at the top. */
-export function SizeSlider({ label, value, minimum, maximum, onChange }) {
+/**
+ * A vertical slider for an integer `value`, with `maximum` at the top. It is no
+ * taller than `maxHeight`, so that it fits above the keyboard of a small phone.
+ */
+export function SizeSlider({ label, value, minimum, maximum, maxHeight = Infinity, onChange }) {
   const { shadows } = useTheme();
+  const trackHeight = clampValue(maxHeight - THUMB_SIZE, THUMB_SIZE, MAX_TRACK_HEIGHT);
   const range = maximum - minimum;
 
   function changeValue(unclampedValue) {
@@ -26,7 +30,7 @@ export function SizeSlider({ label, value, minimum, maximum, onChange }) {
   }
 
   const followFinger = ({ y }) =>
-    changeValue(maximum - ((y - THUMB_SIZE / 2) / TRACK_HEIGHT) * range);
+    changeValue(maximum - ((y - THUMB_SIZE / 2) / trackHeight) * range);
   const gesture = usePanGesture({
     disableReanimated: true,
     minDistance: 0,
@@ -39,7 +43,7 @@ export function SizeSlider({ label, value, minimum, maximum, onChange }) {
     changeValue(value + (direction * range) / ACCESSIBILITY_STEP_COUNT);
   }
 
-  const thumbTop = ((maximum - value) / range) * TRACK_HEIGHT;
+  const thumbTop = ((maximum - value) / range) * trackHeight;
 
   return (
     <GestureDetector gesture={gesture}>
@@ -53,9 +57,14 @@ export function SizeSlider({ label, value, minimum, maximum, onChange }) {
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={handleAccessibilityAction}
         collapsable={false}
-        style={styles.slider}
+        style={[styles.slider, { height: trackHeight + THUMB_SIZE }]}
       >
-        <Svg width={TRACK_WIDTH} height={TRACK_HEIGHT}>
+        <Svg
+          width={TRACK_WIDTH}
+          height={trackHeight}
+          viewBox={`0 0 ${TRACK_WIDTH} ${MAX_TRACK_HEIGHT}`}
+          preserveAspectRatio="none"
+        >
           <Path
             d={TRACK_PATH}
             fill={editorColors.sliderTrack}
@@ -71,7 +80,6 @@ export function SizeSlider({ label, value, minimum, maximum, onChange }) {
 const styles = StyleSheet.create({
   slider: {
     width: MIN_TOUCH_TARGET,
-    height: TRACK_HEIGHT + THUMB_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
   },

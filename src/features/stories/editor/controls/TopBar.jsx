@@ -1,39 +1,50 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Button, IconButton, spacing } from '../../../../design-system';
+import { Button, IconButton, MIN_TOUCH_TARGET, spacing } from '../../../../design-system';
 import { FadingControls } from './FadingControls';
 
-/** Fits the back button and five tools. */
-const MIN_BAR_WIDTH = 312;
+/** The back button and five tools, with a margin. */
+const MIN_ROW_WIDTH = 292;
 
+/** On a canvas narrower than `MIN_ROW_WIDTH`, the buttons stand in columns beside it. */
 export function TopBar({ canvasWidth, feedback, tools, isToolOpen, onBack, onDone }) {
+  if (isToolOpen) {
+    return (
+      <View style={[styles.bar, styles.insetBar, { width: canvasWidth }]}>
+        <FadingControls feedback={feedback} style={styles.done}>
+          <DoneButton onPress={onDone} />
+        </FadingControls>
+      </View>
+    );
+  }
+
+  const isBeside = canvasWidth < MIN_ROW_WIDTH;
+  const barStyle = isBeside
+    ? { width: canvasWidth + 2 * MIN_TOUCH_TARGET }
+    : [styles.insetBar, { width: canvasWidth }];
+
   return (
-    <FadingControls
-      feedback={feedback}
-      style={[styles.bar, { width: Math.max(canvasWidth, MIN_BAR_WIDTH) }]}
-    >
-      {isToolOpen ? (
-        <DoneButton onPress={onDone} />
-      ) : (
-        <>
-          <IconButton
-            variant="overlay"
-            icon="chevron-left"
-            iconSize={28}
-            label="Back"
-            onPress={onBack}
-          />
-          <ToolButtons tools={tools} />
-        </>
-      )}
-    </FadingControls>
+    <View style={[styles.bar, barStyle]}>
+      <FadingControls feedback={feedback}>
+        <IconButton
+          variant="overlay"
+          icon="chevron-left"
+          iconSize={28}
+          label="Back"
+          onPress={onBack}
+        />
+      </FadingControls>
+      <FadingControls feedback={feedback}>
+        <ToolButtons tools={tools} isVertical={isBeside} />
+      </FadingControls>
+    </View>
   );
 }
 
 /** `tools` are `{icon, label, onPress, disabled?}`. */
-export function ToolButtons({ tools }) {
+export function ToolButtons({ tools, isVertical = false }) {
   return (
-    <View style={styles.tools}>
+    <View style={[styles.tools, !isVertical && styles.toolRow]}>
       {tools.map((tool) => (
         <IconButton key={tool.label} variant="overlay" iconSize={22} {...tool} />
       ))}
@@ -42,18 +53,23 @@ export function ToolButtons({ tools }) {
 }
 
 export function DoneButton({ onPress }) {
-  return <Button label="Done" size="small" style={styles.done} onPress={onPress} />;
+  return (
+    <Button label="Done" variant="inverse" size="small" style={styles.done} onPress={onPress} />
+  );
 }
 
 const styles = StyleSheet.create({
   bar: {
     position: 'absolute',
-    top: 0,
+    top: spacing.sm,
+    maxWidth: '100%',
     flexDirection: 'row',
+    alignItems: 'flex-start',
     justifyContent: 'space-between',
-    padding: spacing.sm,
-    paddingBottom: 0,
+    pointerEvents: 'box-none',
   },
-  tools: { flexDirection: 'row', gap: spacing.xxs },
+  insetBar: { paddingHorizontal: spacing.sm },
+  tools: { gap: spacing.xxs },
+  toolRow: { flexDirection: 'row' },
   done: { marginLeft: 'auto' },
 });

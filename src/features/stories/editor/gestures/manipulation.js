@@ -88,6 +88,12 @@ export function moveManipulation(state, touches, targets, selectedLayerId) {
   };
 }
 
+/** Touches that the system took, for its back gesture or a call, neither tap nor delete. */
+export function cancelManipulation(state) {
+  'worklet';
+  return { ...state, hasMoved: true, isOverDeleteTarget: false };
+}
+
 /** Whether `state` reached a guide or the delete target that `previousState` had not. */
 export function hasReachedSnap(previousState, state) {
   'worklet';

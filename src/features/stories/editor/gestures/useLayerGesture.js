@@ -4,6 +4,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import {
   anchorManipulation,
+  cancelManipulation,
   findTarget,
   hasReachedSnap,
   IDLE_MANIPULATION,
@@ -69,6 +70,13 @@ export function useLayerGesture({
       }
       if (hasReachedSnap(previousState, state)) {
         scheduleOnRN(onSnap);
+      }
+    },
+    onTouchesCancel: () => {
+      'worklet';
+      // iOS can report the cancellation after `onFinalize`, when there is nothing left to cancel.
+      if (manipulation.get().startTouches.length > 0) {
+        publishState(cancelManipulation(manipulation.get()));
       }
     },
     onFinalize: () => {

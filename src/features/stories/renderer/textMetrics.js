@@ -1,6 +1,6 @@
 /** Estimates of a text payload's layout, for positioning text before it is rendered. */
-import { STORY_FONTS } from '../renderer/fonts';
-import { getTextPadding, MAX_TEXT_WIDTH } from '../renderer/textStyle';
+import { STORY_FONTS } from './fonts';
+import { getTextPadding, MAX_TEXT_WIDTH } from './textStyle';
 
 /** CJK characters and emoji, which are about one em wide, start at this code point. */
 const FIRST_WIDE_CODE_POINT = 0x2600;
