@@ -9,6 +9,7 @@ import {
   moveLeadToStage,
   openLeads,
 } from './support/leads';
+import { relaunchOffline } from './support/offline';
 
 async function expectStageCount(page, stageName, leadCount) {
   await expect(getStageTab(page, stageName)).toHaveAccessibleName(`${stageName}, ${leadCount}`);
@@ -45,22 +46,13 @@ test.describe('with two leads in DM sent', () => {
 
   test('acceptance check 10: a cold start with no network shows cached leads and disables the chips', async ({
     page,
-    context,
     workspace,
   }) => {
     await page.waitForFunction(() =>
       Object.values(localStorage).some((value) => value.includes('"stageChangedAt"')),
     );
-    // The preview's own files must still load, as a phone's bundle does.
-    await context.route(/./, (route) =>
-      new URL(route.request().url()).port === new URL(workspace.apiUrl).port
-        ? route.abort('internetdisconnected')
-        : route.continue(),
-    );
-    await context.routeWebSocket(/socket\.io/, (socket) => socket.close());
-    await context.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: false }));
 
-    await page.reload();
+    await relaunchOffline(page, workspace);
     await openLeads(page);
 
     await expect(page.getByText('Offline', { exact: true })).toBeVisible();
@@ -233,17 +225,41 @@ test.describe('in the demo workspace', () => {
     page,
     openApp,
     instagram,
-    touch,
   }) => {
     await openApp();
     await openLeads(page);
-    await touch.drag(page.getByRole('group').nth(3), { dy: -300 });
+    // A touch drag ends in a fling, and a tap during a fling only stops it.
+    await page.getByRole('group').first().hover();
+    await page.mouse.wheel(0, 600);
     await instagram.sendComment(await instagram.createUser('new.baker'), 'GUIDE');
 
     await page.getByRole('button', { name: '1 new lead' }).tap();
 
     await expect(getLeadCard(page, 'new.baker')).toBeInViewport({ ratio: 1 });
     await expect(page.getByRole('button', { name: '1 new lead' })).toBeHidden();
+  });
+
+  test('a short scroll after an arrival moves the list by that distance only', async ({
+    page,
+    openApp,
+    instagram,
+  }) => {
+    const list = page.getByLabel('Leads in DM sent');
+    const getScrollTop = () => list.evaluate((element) => element.scrollTop);
+    await openApp();
+    await openLeads(page);
+    await page.getByRole('group').first().hover();
+    await page.mouse.wheel(0, 600);
+    await expect.poll(getScrollTop).toBe(600);
+    await page.getByRole('tab', { name: 'Leads' }).tap();
+    await expect.poll(getScrollTop).toBe(0);
+    await instagram.sendComment(await instagram.createUser('new.baker'), 'GUIDE');
+    await expect(getLeadCard(page, 'new.baker')).toBeInViewport({ ratio: 1 });
+
+    await page.mouse.wheel(0, 20);
+
+    await expect.poll(getScrollTop).toBe(20);
+    await expect(getLeadCard(page, 'new.baker')).toBeInViewport({ ratio: 0.8 });
   });
 
   test('scrolling to the end loads every page', async ({ page, openApp, ownerApi }) => {

@@ -1,10 +1,13 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { EMPTY_VIEW, UPDATE_MODES, updateView } from './visibleLeads';
 
 /** How long after a touch arrivals stay held, so that a series of taps hits the intended rows. */
 export const IDLE_DELAY_MS = 1_500;
 const TOP_OFFSET_TOLERANCE = 8;
+// FlashList updates its anchor 100 ms after the last scroll event. A row inserted sooner would end
+// up above the viewport.
+const SCROLL_REST_DELAY_MS = 200;
 
 function getUpdateMode(touchPhase, isScrolled) {
   if (touchPhase === 'down') {
@@ -20,6 +23,7 @@ function getUpdateMode(touchPhase, isScrolled) {
 export function useVisibleLeads(leads = EMPTY_VIEW.rows) {
   const [touchPhase, setTouchPhase] = useState('idle');
   const [isScrolled, setIsScrolled] = useState(false);
+  const scrollRestTimerRef = useRef(null);
   const [{ view, ...inputs }, setSnapshot] = useState({ view: EMPTY_VIEW });
   const mode = getUpdateMode(touchPhase, isScrolled);
 
@@ -34,6 +38,17 @@ export function useVisibleLeads(leads = EMPTY_VIEW.rows) {
     const timer = setTimeout(() => setTouchPhase('idle'), IDLE_DELAY_MS);
     return () => clearTimeout(timer);
   }, [touchPhase]);
+
+  useEffect(() => () => clearTimeout(scrollRestTimerRef.current), []);
+
+  function handleScroll({ nativeEvent }) {
+    clearTimeout(scrollRestTimerRef.current);
+    if (nativeEvent.contentOffset.y > TOP_OFFSET_TOLERANCE) {
+      setIsScrolled(true);
+    } else {
+      scrollRestTimerRef.current = setTimeout(() => setIsScrolled(false), SCROLL_REST_DELAY_MS);
+    }
+  }
 
   // A skeleton or empty state can unmount during a touch, whose end is then never reported.
   const handleTouchStart = () => setTouchPhase(view.rows.length > 0 ? 'down' : 'idle');
@@ -50,10 +65,7 @@ export function useVisibleLeads(leads = EMPTY_VIEW.rows) {
       onTouchCancel: handleTouchEnd,
       onScrollBeginDrag: handleTouchStart,
       onScrollEndDrag: handleTouchEnd,
-      onScroll: ({ nativeEvent }) =>
-        setIsScrolled(nativeEvent.contentOffset.y > TOP_OFFSET_TOLERANCE),
-      // At the top, anchoring the first row would put arrivals above the viewport.
-      maintainVisibleContentPosition: { disabled: !isScrolled },
+      onScroll: handleScroll,
     },
   };
 }

@@ -125,7 +125,7 @@ export const LeadCard = memo(function LeadCard({
 });
 
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
-  card: { marginTop: spacing.sm + spacing.xxs, paddingBottom: 7 },
+  card: { marginBottom: spacing.sm + spacing.xxs, paddingBottom: 7 },
   selectedCard: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
   summary: {
     flexDirection: 'row',

@@ -1,8 +1,10 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { useCallback, useMemo, useRef } from 'react';
 import { View } from 'react-native';
 
 import { useIsOnline } from '../../../api/connectivity';
 import { PagedList } from '../../../components/PagedList';
+import { prependTopSpacer, TOP_SPACER } from '../../../components/topSpacer';
 import { Button, createThemedStyles } from '../../../design-system';
 import { formatCount } from '../../../utils/numbers';
 import { orderStagesForMove } from '../../stages/stageOrder';
@@ -14,6 +16,8 @@ import { LeadsSkeleton } from './LeadsSkeleton';
 // The next card takes the position of a moved one, so a double tap would move both.
 const DOUBLE_TAP_INTERVAL_MS = 300;
 
+const getItemType = (item) => (item === TOP_SPACER ? 'spacer' : 'lead');
+
 /** The leads of `stage` that match `filter`. `stages` and the card callbacks must be stable. */
 export function LeadList({ stage, stages, filter, selection, empty, onOpen, onMove, onRefresh }) {
   const styles = useStyles();
@@ -22,8 +26,10 @@ export function LeadList({ stage, stages, filter, selection, empty, onOpen, onMo
   const lastMoveTimeRef = useRef(0);
   const list = useLeads(stage.id, filter);
   const { rows, heldCount, skipIdleDelay, listProps } = useVisibleLeads(list.data);
+  const items = useMemo(() => prependTopSpacer(rows), [rows]);
   const chipStages = useMemo(() => orderStagesForMove(stages, stage), [stages, stage]);
   const { selectedIds, isSelecting, toggleLead } = selection;
+  useScrollToTop(listRef);
 
   const handleMove = useCallback(
     (lead, destination) => {
@@ -36,19 +42,22 @@ export function LeadList({ stage, stages, filter, selection, empty, onOpen, onMo
   );
 
   const renderLead = useCallback(
-    ({ item: lead }) => (
-      <LeadCard
-        lead={lead}
-        chipStages={chipStages}
-        isOnline={isOnline}
-        isSelecting={isSelecting}
-        isSelected={selectedIds.has(lead.id)}
-        onOpen={onOpen}
-        onMove={handleMove}
-        onToggle={toggleLead}
-      />
-    ),
-    [chipStages, isOnline, isSelecting, selectedIds, onOpen, handleMove, toggleLead],
+    ({ item: lead }) =>
+      lead === TOP_SPACER ? (
+        <View style={styles.topSpacer} />
+      ) : (
+        <LeadCard
+          lead={lead}
+          chipStages={chipStages}
+          isOnline={isOnline}
+          isSelecting={isSelecting}
+          isSelected={selectedIds.has(lead.id)}
+          onOpen={onOpen}
+          onMove={handleMove}
+          onToggle={toggleLead}
+        />
+      ),
+    [styles, chipStages, isOnline, isSelecting, selectedIds, onOpen, handleMove, toggleLead],
   );
 
   function showArrivals() {
@@ -62,7 +71,8 @@ export function LeadList({ stage, stages, filter, selection, empty, onOpen, onMo
         ref={listRef}
         aria-label={`Leads in ${stage.name}`}
         list={list}
-        data={rows}
+        data={items}
+        getItemType={getItemType}
         renderItem={renderLead}
         skeleton={<LeadsSkeleton />}
         empty={empty}
@@ -85,6 +95,7 @@ export function LeadList({ stage, stages, filter, selection, empty, onOpen, onMo
 
 const useStyles = createThemedStyles(({ shadows, spacing }) => ({
   container: { flex: 1 },
+  topSpacer: { height: spacing.md },
   arrivals: {
     position: 'absolute',
     top: spacing.md,
