@@ -382,6 +382,21 @@ def upgrade() -> None:
         op.f("ix_single_use_tokens_email"), "single_use_tokens", ["email"], unique=False
     )
     op.create_table(
+        "social_authorizations",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Text(), nullable=False),
+        sa.Column("app_scoped_id", sa.Text(), nullable=True),
+        sa.Column("authorized_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deletion_code", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_social_authorizations_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", name=op.f("pk_social_authorizations")),
+    )
+    op.create_table(
         "social_connections",
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
         sa.Column("account_id", sa.Text(), nullable=False),
@@ -1151,6 +1166,7 @@ def downgrade() -> None:
     op.drop_table("stories")
     op.drop_table("stages")
     op.drop_table("social_connections")
+    op.drop_table("social_authorizations")
     op.drop_index(op.f("ix_single_use_tokens_email"), table_name="single_use_tokens")
     op.drop_table("single_use_tokens")
     op.drop_table("shop_connections")
