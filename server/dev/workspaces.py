@@ -13,6 +13,7 @@ from leadlight.accounts.models import (
     Passkey,
     Role,
     ShopConnection,
+    SocialAuthorization,
     SocialConnection,
     User,
     Workspace,
@@ -120,6 +121,9 @@ def _connect_accounts(workspace: Workspace) -> None:
             token_expires_at=now + timedelta(days=60),
             last_synced_at=now,
         )
+    )
+    db.session.add(
+        SocialAuthorization(workspace_id=workspace.id, account_id=account_id, authorized_at=now)
     )
     secret = generate_webhook_secret()
     db.session.add(ShopConnection(workspace_id=workspace.id, webhook_secret=secret))

@@ -8,7 +8,12 @@ from sqlalchemy import delete, select, update
 from sqlalchemy.exc import IntegrityError
 
 from leadlight.accounts.connections import CONNECTION
-from leadlight.accounts.models import SocialConnection, SocialStatus, TokenPurpose
+from leadlight.accounts.models import (
+    SocialAuthorization,
+    SocialConnection,
+    SocialStatus,
+    TokenPurpose,
+)
 from leadlight.accounts.service import commit_connection_change
 from leadlight.accounts.tokens import TokenExpiredError, issue_token, lock_token
 from leadlight.change_log.service import commit_changes, record_change
@@ -87,7 +92,14 @@ def _store_connection(workspace_id: UUID, account: Account, token: LongLivedToke
         last_synced_at=None,
         backfill_due_at=get_current_time(),
     )
+    authorization = SocialAuthorization(
+        workspace_id=workspace_id,
+        account_id=account.account_id,
+        app_scoped_id=account.app_scoped_id,
+        authorized_at=get_current_time(),
+    )
     try:
+        db.session.merge(authorization)
         db.session.merge(connection)
         commit_connection_change(workspace_id)
     except IntegrityError as error:

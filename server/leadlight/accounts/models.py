@@ -130,6 +130,19 @@ class SocialConnection(Model):
     created_at: Mapped[CreatedAt]
 
 
+class SocialAuthorization(Model):
+    """The account that a workspace connected last. Meta's callbacks can follow a disconnection."""
+
+    __tablename__ = "social_authorizations"
+
+    workspace_id: Mapped[WorkspaceId] = mapped_column(primary_key=True)
+    account_id: Mapped[str]
+    app_scoped_id: Mapped[str | None]
+    authorized_at: Mapped[datetime]
+    # The confirmation code of a data deletion request that has not run yet.
+    deletion_code: Mapped[str | None]
+
+
 class ShopConnection(Model):
     __tablename__ = "shop_connections"
 

@@ -1,4 +1,5 @@
 from datetime import timedelta
+from typing import get_args
 from urllib.parse import urlsplit
 
 import httpx
@@ -6,13 +7,19 @@ import pytest
 import time_machine
 from sqlalchemy import text
 
-from leadlight.accounts.models import ShopConnection, SocialConnection, SocialStatus
+from leadlight.accounts.models import (
+    ShopConnection,
+    SocialAuthorization,
+    SocialConnection,
+    SocialStatus,
+)
 from leadlight.accounts.tasks import refresh_instagram_tokens
 from leadlight.automations.models import AutomationRun
 from leadlight.clock import get_current_time
 from leadlight.console.tasks import BACKFILL_LEASE, backfill_conversations
 from leadlight.database import db
 from leadlight.inbox.models import Conversation
+from leadlight.integrations.shop.events import ShopEvent
 from tests.factories.accounts import (
     ShopConnectionFactory,
     SocialConnectionFactory,
@@ -55,6 +62,14 @@ def test_consent_stores_an_encrypted_token_and_tells_the_app(browser, emitted_ev
     assert connection.access_token == f"token-{ACCOUNT_ID}"
     assert connection.access_token not in stored_token
     assert {event.name for event in emitted_events} == {"connection.updated", "workspace.updated"}
+
+
+def test_authorization_outlives_a_disconnection(browser):
+    browser.get(give_consent(browser))
+
+    browser.post("/connections/instagram/disconnect")
+
+    assert count_rows(SocialAuthorization, app_scoped_id=f"app-scoped-{ACCOUNT_ID}") == 1
 
 
 def test_state_works_once(browser):
@@ -192,3 +207,17 @@ def test_rotation_replaces_the_secret(browser, workspace):
     browser.post("/connections/shop/rotate")
 
     assert reload(shop).webhook_secret != old_secret
+
+
+@pytest.mark.parametrize("event_class", get_args(ShopEvent))
+def test_page_lists_the_fields_of_each_shop_event(browser, workspace, event_class):
+    ShopConnectionFactory(workspace_id=workspace.id)
+    data_fields = event_class.model_fields["data"].annotation.model_fields.values()
+    field_list = ", ".join(
+        f"{item.alias}{'' if item.is_required() else '?'}" for item in data_fields
+    )
+
+    page = browser.get("/connections").text
+
+    for event_type in get_args(event_class.model_fields["type"].annotation):
+        assert f"<code>{event_type}</code></dt><dd>{field_list}</dd>" in page

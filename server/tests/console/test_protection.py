@@ -8,7 +8,13 @@ from leadlight.console.pages import overview
 from tests.factories.accounts import ShopConnectionFactory
 from tests.support.console import Browser
 
-PUBLIC_BLUEPRINTS = {"console", "console.sign_in", "console.links", "console.onboarding"}
+PUBLIC_BLUEPRINTS = {
+    "console.data_deletion",
+    "console",
+    "console.sign_in",
+    "console.links",
+    "console.onboarding",
+}
 PAGE_PATHS = ["", "/automations", "/automations/stopped", "/connections", "/stories", "/workspace"]
 
 
@@ -29,7 +35,7 @@ def test_every_page_needs_a_session(app, visitor):
     assert locations == {"/console/sign-in"}
 
 
-def test_member_can_change_only_their_account_and_stopped_conversations(app, member):
+def test_member_cannot_change_workspace_settings(app, member):
     browser = Browser(member)
 
     allowed_endpoints = {
@@ -43,6 +49,7 @@ def test_member_can_change_only_their_account_and_stopped_conversations(app, mem
         "console.account.remove_passkey",
         "console.account.revoke_other_sessions",
         "console.automations.resume_conversation",
+        "console.stories.edit_story",
     }
 
 

@@ -3,7 +3,14 @@ from datetime import timedelta
 
 import factory
 
-from leadlight.accounts.models import Role, ShopConnection, SocialConnection, User, Workspace
+from leadlight.accounts.models import (
+    Role,
+    ShopConnection,
+    SocialAuthorization,
+    SocialConnection,
+    User,
+    Workspace,
+)
 from leadlight.clock import get_current_time
 from leadlight.pipeline.stages import create_system_stages
 from tests.factories.base import ModelFactory
@@ -40,6 +47,13 @@ class SocialConnectionFactory(ModelFactory):
     username = "maya.bakes"
     access_token = factory.LazyAttribute(lambda connection: f"token-{connection.account_id}")
     token_expires_at = factory.LazyFunction(lambda: get_current_time() + timedelta(days=60))
+
+
+class SocialAuthorizationFactory(ModelFactory):
+    class Meta:
+        model = SocialAuthorization
+
+    authorized_at = factory.LazyFunction(get_current_time)
 
 
 class ShopConnectionFactory(ModelFactory):

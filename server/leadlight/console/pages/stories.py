@@ -7,7 +7,12 @@ from flask import Response, flash, render_template, send_file
 from flask.typing import ResponseReturnValue
 from werkzeug.utils import secure_filename
 
-from leadlight.console.access import create_workspace_blueprint, get_workspace_id, redirect_to
+from leadlight.console.access import (
+    allow_members,
+    create_workspace_blueprint,
+    get_workspace_id,
+    redirect_to,
+)
 from leadlight.console.forms import Form
 from leadlight.errors import require_found
 from leadlight.media.service import get_media, read_media, send_media
@@ -29,6 +34,7 @@ def show_stories() -> str:
 
 
 @blueprint.route("/stories/<uuid:story_id>", methods=["GET", "POST"])
+@allow_members
 def edit_story(story_id: UUID) -> ResponseReturnValue:
     story = _get_story(story_id)
     form = Form(StoryRename, {"title": story.title})

@@ -89,6 +89,37 @@
   text-transform: uppercase;
 }
 
+.event-format :is(code, pre) {
+  font-family: ui-monospace, Menlo, Consolas, monospace;
+  font-size: 0.8125rem;
+}
+.event-format p code {
+  white-space: nowrap;
+}
+.event-format pre {
+  margin: 0;
+  padding: 12px 14px;
+  border-radius: var(--control-radius);
+  background: var(--background);
+  white-space: pre-wrap;
+}
+.event-format dl div {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 2px 16px;
+  padding: 10px 0;
+  border-bottom: 1px solid var(--border);
+  font-size: 0.875rem;
+}
+.event-format dt {
+  flex: 0 0 9rem;
+  font-weight: 600;
+}
+.event-format dd {
+  flex: 1 1 14rem;
+  color: var(--text-secondary);
+}
+
 .card.empty-state {
   display: grid;
   justify-items: center;

@@ -28,6 +28,7 @@ class LongLivedToken:
 @dataclass(frozen=True)
 class Account:
     account_id: str
+    app_scoped_id: str | None
     username: str
 
 
@@ -46,6 +47,7 @@ class LongLivedTokenResponse(BaseModel):
 
 
 class AccountResponse(BaseModel):
+    id: ObjectId | None = Field(default=None, validation_alias=build_field_aliases("id"))
     user_id: ObjectId = Field(validation_alias=build_field_aliases("user_id"))
     username: Text = Field(validation_alias=build_field_aliases("username"))
 
@@ -106,9 +108,11 @@ class OAuthApi:
             "me",
             AccountResponse,
             access_token=access_token,
-            query={"fields": "user_id,username"},
+            query={"fields": "id,user_id,username"},
         )
-        return Account(account_id=response.user_id, username=response.username)
+        return Account(
+            account_id=response.user_id, app_scoped_id=response.id, username=response.username
+        )
 
     def subscribe_to_webhooks(self, access_token: str) -> None:
         response = self.transport.request(

@@ -128,7 +128,8 @@ def test_oauth_flow_identifies_account(instagram, account_id):
 
     token = instagram.oauth.extend_token(instagram.oauth.exchange_code(f"{code}#_", REDIRECT_URI))
 
-    assert instagram.oauth.fetch_account(token.access_token) == Account(account_id, "rye.and.shine")
+    account = instagram.oauth.fetch_account(token.access_token)
+    assert account == Account(account_id, f"app-scoped-{account_id}", "rye.and.shine")
 
 
 def test_reused_authorization_code_fails_permanently(instagram, account_id):

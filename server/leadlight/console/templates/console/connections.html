@@ -50,7 +50,6 @@
       {{ ui.copy_field("webhook-secret", "Signing secret", webhook_secret, is_secret=true) if webhook_secret }}
       <dl class="facts">
         <div><dt>Last event</dt><dd>{{ shop.last_event_at | format_relative_time if shop.last_event_at else "None yet" }}</dd></div>
-        <div><dt>Format</dt><dd>Standard Webhooks</dd></div>
       </dl>
       {% if g.caller.is_owner %}
         <div class="actions">
@@ -60,4 +59,6 @@
       {% endif %}
     {% endif %}
   </section>
+
+  {% if shop.status == "connected" %}{% include "console/shop_event_format.html" %}{% endif %}
 {% endblock %}

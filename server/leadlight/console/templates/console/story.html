@@ -2,13 +2,11 @@
 {% block title %}{{ story.title }}{% endblock %}
 {% block eyebrow %}<a class="back-link" href="{{ url_for('.show_stories') }}">{{ ui.icon("chevron-left") }}Stories</a>{% endblock %}
 {% block content %}
-  {% if g.caller.is_owner %}
-    <form method="post" class="card inline-form">
-      {{ ui.csrf_field() }}
-      {{ ui.field(form, "title", "Title", autocomplete="off") }}
-      <button class="button secondary">Rename</button>
-    </form>
-  {% endif %}
+  <form method="post" class="card inline-form">
+    {{ ui.csrf_field() }}
+    {{ ui.field(form, "title", "Title", autocomplete="off") }}
+    <button class="button secondary">Rename</button>
+  </form>
   {% if story.export_keys %}
     <div class="row">
       <div class="row-text"><h2>{{ story.export_keys | length | format_count("frame") }}</h2><span>Exported {{ story.exported_at | format_relative_time }}</span></div>
