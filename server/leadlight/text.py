@@ -9,6 +9,8 @@ from email_validator import validate_email
 # scripts a mark makes a different letter (й, が), so it stays.
 _OPTIONAL_MARKS = regex.compile(r"(?<=[\p{Latin}\p{Greek}\p{Arabic}\p{Hebrew}])\p{Mn}+")
 _INVISIBLE_CHARACTERS = regex.compile(r"\p{Default_Ignorable_Code_Point}")
+# Pasted text brings these along. Joiners and variation selectors stay, as they shape what is seen.
+_STRAY_FORMAT_CHARACTERS = regex.compile(r"[\p{Bidi_Control}\u00ad\u200b\u2060\ufeff]")
 _LETTERS_WITHOUT_DECOMPOSITION = str.maketrans(
     {"ø": "o", "ł": "l", "đ": "d", "ı": "i", "æ": "ae", "œ": "oe", "ё": "е", "’": "'"}
 )
@@ -16,6 +18,16 @@ _LETTERS_WITHOUT_DECOMPOSITION = str.maketrans(
 
 def collapse_whitespace(text: str) -> str:
     return " ".join(text.split())
+
+
+def normalize_label(text: str) -> str:
+    """Return a one-line name without extra whitespace or stray invisible characters."""
+    return collapse_whitespace(_STRAY_FORMAT_CHARACTERS.sub("", text))
+
+
+def normalize_tag(text: str) -> str:
+    """Lower-case, because a tag is displayed and case folding would turn "größe" into "grösse"."""
+    return normalize_label(unicodedata.normalize("NFKC", text).lower())
 
 
 def fold_case(text: str) -> str:

@@ -34,4 +34,7 @@ def confirm_email(contact: Contact, email: str) -> None:
     """The locked Instagram `contact` opened mail sent to `email`: merge its email-only holder."""
     holder = find_and_lock_contact(contact.workspace_id, email=email)
     if holder is not None and holder.social_user_id is None:
+        replaced_email = contact.email
         merge_contacts(contact, holder)
+        # Nobody confirmed the loss of the previous address, so the creator is offered it.
+        contact.claimed_email = replaced_email

@@ -10,6 +10,8 @@ class ContactUpdate(RequestSchema):
 
     name: Annotated[str, limit_text(CONTACT_NAME_MAX_LENGTH)] | None = None
     email: EmailAddress | None = None
+    # Only a DM sets it, so it can only be dismissed.
+    claimed_email: None = None
 
 
 class MergeRequest(RequestSchema):

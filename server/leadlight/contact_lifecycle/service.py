@@ -31,6 +31,8 @@ def update_contact(caller: Caller, contact_id: UUID, changes: ContactUpdate) -> 
     contact = lock_contact(caller.workspace_id, contact_id)
     if "email" in changes.model_fields_set and changes.email != contact.email:
         _change_email(contact, changes.email)
+    if "claimed_email" in changes.model_fields_set:
+        contact.claimed_email = None
     if "name" in changes.model_fields_set:
         contact.name = changes.name
     record_contact_change(contact)

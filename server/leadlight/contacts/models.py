@@ -43,7 +43,7 @@ class Contact(Model):
     handle: Mapped[str | None]
     name: Mapped[str | None]
     email: Mapped[str | None]
-    # An address typed in a DM that another contact already has.
+    # An address typed in a DM that is not `email`: the contact has another, or it is taken.
     claimed_email: Mapped[str | None]
     avatar_url: Mapped[str | None]
     profile_fetched_at: Mapped[datetime | None]
@@ -65,7 +65,7 @@ def _update_search_text(mapper: object, connection: object, contact: Contact) ->
 
 
 class Tag(Model):
-    """A tag on one contact. `name` is case-folded, so tags compare without case."""
+    """A tag on one contact. `name` is in lower case, so tags compare without case."""
 
     __tablename__ = "tags"
     __table_args__ = (Index(None, "workspace_id", "name", "contact_id"),)

@@ -8,14 +8,14 @@ from leadlight.contacts.models import TimelineEventType
 from leadlight.pagination import CursorQuery, Page, PageQuery
 from leadlight.pipeline.models import LeadSource
 from leadlight.schemas import RequestSchema, ResponseSchema, limit_text
-from leadlight.text import fold_case
+from leadlight.text import normalize_tag
 
 TAG_MAX_LENGTH = 24
 NOTE_MAX_LENGTH = 2000
 
 
 def _normalize_tag(value: object) -> object:
-    return fold_case(value) if isinstance(value, str) else value
+    return normalize_tag(value) if isinstance(value, str) else value
 
 
 TagName = Annotated[str, limit_text(TAG_MAX_LENGTH), BeforeValidator(_normalize_tag)]

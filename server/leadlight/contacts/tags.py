@@ -10,7 +10,7 @@ from leadlight.contacts.service import get_contact, lock_contact, record_contact
 from leadlight.database import db
 from leadlight.errors import InvalidFieldError
 from leadlight.pagination import fetch_rows
-from leadlight.text import fold_case
+from leadlight.text import normalize_tag
 
 MAX_TAGS_PER_CONTACT = 20
 MAX_LISTED_TAGS = 100
@@ -22,7 +22,7 @@ def list_tags(caller: Caller, search_text: str) -> TagPage:
     rows = fetch_rows(
         select(Tag.name, contact_count)
         .filter_by(workspace_id=caller.workspace_id)
-        .where(Tag.name.contains(fold_case(search_text), autoescape=True))
+        .where(Tag.name.contains(normalize_tag(search_text), autoescape=True))
         .group_by(Tag.name)
         .order_by(contact_count.desc(), Tag.name)
         .limit(MAX_LISTED_TAGS)

@@ -8,14 +8,14 @@ from leadlight.contacts.schemas import ContactSummary, LastEvent, TagName
 from leadlight.pagination import Page, PageQuery
 from leadlight.pipeline.models import LeadSource, SystemStage
 from leadlight.schemas import RequestSchema, ResponseSchema, limit_text
-from leadlight.text import collapse_whitespace
+from leadlight.text import normalize_label
 
 STAGE_NAME_MAX_LENGTH = 30
 MAX_LEADS_PER_MOVE = 500
 
 
 def _normalize_stage_name(value: object) -> object:
-    return collapse_whitespace(value) if isinstance(value, str) else value
+    return normalize_label(value) if isinstance(value, str) else value
 
 
 class LeadFilter(RequestSchema):

@@ -42,3 +42,23 @@ def test_email_of_another_contact_is_refused(client, social_contact, email_conta
 
 def test_email_only_contact_cannot_lose_its_email(client, email_contact):
     assert get_error_code(patch_contact(client, email_contact, email=None)) == "email_required"
+
+
+def test_claimed_email_can_be_dismissed(client, social_contact):
+    social_contact.claimed_email = "sam@example.com"
+
+    assert patch_contact(client, social_contact, claimedEmail=None).json["claimedEmail"] is None
+
+
+def test_claimed_email_survives_another_edit(client, social_contact):
+    social_contact.claimed_email = "sam@example.com"
+
+    assert (
+        patch_contact(client, social_contact, name="Sam").json["claimedEmail"] == "sam@example.com"
+    )
+
+
+def test_claimed_email_cannot_be_set(client, social_contact):
+    response = patch_contact(client, social_contact, claimedEmail="sam@example.com")
+
+    assert list(response.json["error"]["fields"]) == ["claimedEmail"]

@@ -106,6 +106,14 @@ def test_confirmed_email_merges_its_email_only_holder(social_contact, email_cont
     assert (social_contact.email, count_rows(Contact)) == ("sam@example.com", 1)
 
 
+def test_confirmed_email_keeps_the_replaced_address_as_claimed(social_contact, email_contact):
+    social_contact.email = "theo@example.com"
+
+    confirm_email(social_contact, email_contact.email)
+
+    assert social_contact.claimed_email == "theo@example.com"
+
+
 def test_confirmed_email_never_merges_two_instagram_contacts(workspace, social_contact):
     holder = ContactFactory(workspace_id=workspace.id, email="sam@example.com")
 

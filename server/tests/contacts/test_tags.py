@@ -1,3 +1,5 @@
+import pytest
+
 from tests.factories.contacts import TagFactory
 from tests.support.api_client import get_error_code
 
@@ -10,6 +12,20 @@ def test_tags_are_deduplicated_ignoring_case_and_spaces(client, contact):
     add_tag(client, contact, "January Launch")
 
     assert add_tag(client, contact, " january  LAUNCH ").json["tags"] == ["january launch"]
+
+
+@pytest.mark.parametrize(
+    ("name", "expected_tag"),
+    [
+        ("Größe", "größe"),
+        ("ΠΕΛΆΤΗΣ", "πελάτης"),
+        ("ＶＩＰ", "vip"),
+        ("\u200evip\u200b", "vip"),
+        ("👩\u200d🍳", "👩\u200d🍳"),
+    ],
+)
+def test_tag_is_stored_in_lower_case_with_its_spelling(client, contact, name, expected_tag):
+    assert add_tag(client, contact, name).json["tags"] == [expected_tag]
 
 
 def test_tag_longer_than_24_characters_is_refused(client, contact):

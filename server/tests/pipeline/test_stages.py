@@ -54,7 +54,7 @@ def test_name_is_unique_ignoring_case_and_spaces(client, name):
     assert get_error_code(create_stage(client, name)) == "stage_name_taken"
 
 
-@pytest.mark.parametrize("name", ["", " \u3000 ", "x" * 31])
+@pytest.mark.parametrize("name", ["", " \u3000 ", "\u200b", "x" * 31])
 def test_blank_or_long_name_is_refused(client, name):
     assert list(create_stage(client, name).json["error"]["fields"]) == ["name"]
 

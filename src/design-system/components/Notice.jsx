@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../theme';
 import { radii, spacing } from '../tokens/layout';
 import { Icon } from './Icon';
+import { IconButton } from './IconButton';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
 import { useErrorAnnouncement } from './useErrorAnnouncement';
@@ -13,7 +14,7 @@ const TONE_ICONS = {
   success: 'check-circle-outline',
 };
 
-/** An inline message on a tinted surface, with an optional text action. */
+/** An inline message on a tinted surface, with an optional text action and Dismiss button. */
 export function Notice({
   tone = 'info',
   icon = TONE_ICONS[tone] ?? 'information-outline',
@@ -21,6 +22,7 @@ export function Notice({
   message,
   actionLabel,
   onAction,
+  onDismiss,
   style,
 }) {
   const { foreground, tint } = useTheme().tones[tone];
@@ -47,6 +49,17 @@ export function Notice({
             {actionLabel}
           </Text>
         </Pressable>
+      )}
+      {onDismiss && (
+        <IconButton
+          icon="close"
+          label="Dismiss"
+          variant="plain"
+          color="textSecondary"
+          iconSize={18}
+          onPress={onDismiss}
+          style={styles.dismiss}
+        />
       )}
     </View>
   );
@@ -85,6 +98,7 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1, gap: spacing.xxs, paddingVertical: spacing.md },
   action: { alignItems: 'center', justifyContent: 'center' },
+  dismiss: { marginHorizontal: -spacing.md },
   banner: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -89,6 +89,27 @@ describe('editing', () => {
     expect(await screen.findByText('Email saved')).toBeOnTheScreen();
     expect(requests[0].body).toEqual({ email: EMAIL });
   });
+
+  test('dismisses the email that was typed in a DM', async () => {
+    const server = mockContactServer({ claimedEmail: EMAIL });
+    const requests = mockUpdateRoute(server);
+    await renderContact(server);
+
+    await pressButton('Dismiss');
+
+    await waitFor(() => expect(screen.queryByText(EMAIL)).not.toBeOnTheScreen());
+    expect(requests[0].body).toEqual({ claimedEmail: null });
+  });
+
+  test('says when the email that was typed in a DM is not dismissed', async () => {
+    const server = mockContactServer({ claimedEmail: EMAIL });
+    mockRoute('PATCH /contacts/:id', () => createErrorResponse(503, 'unavailable'));
+    await renderContact(server);
+
+    await pressButton('Dismiss');
+
+    expect(await screen.findByText(/^Not dismissed/)).toBeOnTheScreen();
+  });
 });
 
 describe('merging', () => {
