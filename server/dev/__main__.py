@@ -40,12 +40,13 @@ def prepare_database(reset: bool, empty: bool) -> None:
     """Create, migrate and seed the database."""
     try:
         redis.Redis.from_url(REDIS_URL, socket_connect_timeout=5).ping()
+    except (redis.RedisError, ValueError) as error:
+        raise click.ClickException("Redis is unreachable. Start it or set REDIS_URL.") from error
+    try:
         if reset:
             _delete_stored_data()
         create_database(DATABASE_URL)
-    except (redis.RedisError, ValueError) as error:
-        raise click.ClickException("Redis is unreachable. Start it or set REDIS_URL.") from error
-    except psycopg.OperationalError as error:
+    except psycopg.Error as error:
         reason = str(error).splitlines()[0]
         message = f"PostgreSQL is unreachable. Start it or set DATABASE_URL ({reason})"
         raise click.ClickException(message) from error

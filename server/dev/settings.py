@@ -2,11 +2,12 @@
 
 import json
 import os
+import sys
 from pathlib import Path
 
 from sqlalchemy import make_url
 
-from leadlight.config import Settings
+from leadlight.config import Settings, validate_database_url
 
 SERVER_DIRECTORY = Path(__file__).parent.parent
 ACCOUNTS = json.loads((SERVER_DIRECTORY.parent / "dev" / "accounts.json").read_text())
@@ -21,6 +22,10 @@ STAND_IN_URL = f"http://127.0.0.1:{STAND_IN_PORT}"
 
 
 def create_dev_settings(database_url: str = DATABASE_URL) -> Settings:
+    try:
+        validate_database_url(database_url)
+    except ValueError as error:
+        sys.exit(f"Error: DATABASE_URL {error}")
     database_name = str(make_url(database_url).database)
     return Settings(
         database_url=database_url,

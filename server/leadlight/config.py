@@ -1,6 +1,7 @@
 """Settings, read from the environment. `.env.example` describes each one."""
 
 import re
+from contextlib import suppress
 from pathlib import Path
 from typing import Annotated, Literal
 from urllib.parse import urlsplit
@@ -9,6 +10,7 @@ from flask import current_app
 from pydantic import AfterValidator, BeforeValidator, Field, ValidationInfo, field_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 from sqlalchemy import URL, make_url
+from sqlalchemy.exc import ArgumentError
 
 
 def _split_commas(value: str | list[str]) -> list[str]:
@@ -22,6 +24,14 @@ def get_origin(url: str) -> str:
     return f"{parts.scheme}://{parts.netloc}"
 
 
+def validate_database_url(url: str) -> str:
+    """The error omits `url`, which can hold a password."""
+    with suppress(ArgumentError):
+        if re.match(r"postgres(ql)?(\+psycopg)?://", url) and make_url(url).database:
+            return url
+    raise ValueError("must have the form postgresql://user:password@host:5432/database")
+
+
 CommaSeparated = Annotated[list[str], NoDecode, BeforeValidator(_split_commas)]
 BaseUrl = Annotated[str, AfterValidator(lambda url: url.rstrip("/"))]
 
@@ -29,7 +39,7 @@ BaseUrl = Annotated[str, AfterValidator(lambda url: url.rstrip("/"))]
 class Settings(BaseSettings):
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 
-    database_url: str = Field(pattern=r"^postgres(ql)?(\+psycopg)?://")
+    database_url: Annotated[str, AfterValidator(validate_database_url)]
     redis_url: str = Field(pattern=r"^rediss?://")
     redis_key_prefix: str = "leadlight"
     secret_key: str = Field(min_length=32)

@@ -4,14 +4,14 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import exists, func, select, update
+from sqlalchemy import exists, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from leadlight.change_log.service import record_change
 from leadlight.contacts.models import Contact, TimelineEventType
 from leadlight.contacts.service import find_and_lock_contact, get_or_create_contact, update_profile
 from leadlight.contacts.timeline import add_timeline_event, update_timeline_event
-from leadlight.database import db
+from leadlight.database import db, take_advisory_lock
 from leadlight.integrations.shop.events import OrderData
 from leadlight.pipeline.models import SystemStage
 from leadlight.pipeline.progress import advance_lead
@@ -67,8 +67,7 @@ def is_buyer_erased(workspace_id: UUID, order_external_id: str) -> bool:
 
 def _lock_checkout(workspace_id: UUID, order_external_id: str) -> None:
     """Serialise the events of one `orderId`, which may have no row yet. Precedes contact locks."""
-    lock_key = func.hashtextextended(f"order:{workspace_id}:{order_external_id}", 0)
-    db.session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+    take_advisory_lock(f"order:{workspace_id}:{order_external_id}")
 
 
 def _get_product_values(snapshot: OrderData, snapshot_at: datetime) -> dict[str, object]:

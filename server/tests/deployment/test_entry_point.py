@@ -1,4 +1,5 @@
 import json
+import re
 import subprocess
 import sys
 
@@ -64,6 +65,16 @@ def test_production_exits_and_names_each_missing_setting(tmp_path):
     assert result.returncode != 0
     assert all(f"  {name.upper()} is " in result.stderr for name in REQUIRED_NAMES)
     assert "too-short" not in result.stderr
+
+
+@pytest.mark.parametrize("module", ["leadlight.worker", "dev.__main__"])
+def test_malformed_database_url_is_named_and_not_quoted(tmp_path, module):
+    url = "postgresql://maya:rye-secret@localhost:port/leadlight"
+
+    result = run_python(f"import {module}", {"DATABASE_URL": url}, tmp_path)
+
+    assert re.search("DATABASE_URL .*must have the form", result.stderr)
+    assert "rye-secret" not in result.stderr
 
 
 def test_example_file_lists_every_setting_and_no_secret():
