@@ -287,7 +287,9 @@ test.describe('an inbox that scrolls', () => {
     await page.mouse.wheel(0, 20);
 
     await expect(row).not.toBeInViewport({ ratio: 1 });
-    await row.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
+    await row.evaluate(
+      () => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 500 })),
+    );
     expect((await row.boundingBox()).y).toBe(y - 20);
   });
 });
