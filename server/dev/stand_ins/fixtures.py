@@ -6,6 +6,7 @@ from typing import Any
 from flask import Blueprint, Flask, request
 
 from dev.demo.seed import add_demo_data
+from dev.large.seed import seed_generated_workspace
 from dev.settings import ACCOUNTS
 from dev.workspaces import create_credentials, create_user, create_workspace
 from leadlight.accounts.models import Role
@@ -45,6 +46,16 @@ def create_fixtures_blueprint(leadlight_app: Flask) -> Blueprint:
                 "memberEmail": member.email,
                 "password": ACCOUNTS["password"],
             }
+            db.session.commit()
+        return credentials
+
+    @blueprint.put("/generated-workspaces/<int:lead_count>")
+    def open_generated_workspace(lead_count: int) -> dict[str, str | None]:
+        """Return credentials for the workspace of `lead_count` leads, seeded on first use."""
+        with leadlight_app.app_context():
+            email = f"owner.{lead_count}@example.com"
+            owner = seed_generated_workspace(email, users["owner"]["name"], lead_count)
+            credentials = create_credentials(owner)
             db.session.commit()
         return credentials
 
