@@ -903,6 +903,7 @@ def upgrade() -> None:
         sa.Column("ref_id", sa.Text(), nullable=False),
         sa.Column("summary", sa.Text(), nullable=False),
         sa.Column("detail", sa.Text(), nullable=True),
+        sa.Column("is_outbound", sa.Boolean(), server_default="false", nullable=False),
         sa.ForeignKeyConstraint(
             ["contact_id"],
             ["contacts.id"],
