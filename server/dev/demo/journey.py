@@ -174,6 +174,8 @@ class Journey:
         summary: str,
         detail: str | None = None,
         ref_id: UUID | None = None,
+        *,
+        is_outbound: bool = False,
     ) -> None:
         self.contact.last_event_at = self.time
         self.workspace.add_row(
@@ -184,6 +186,7 @@ class Journey:
             ref_id=str(ref_id or uuid4()),
             summary=summary,
             detail=detail,
+            is_outbound=is_outbound,
         )
 
     def _send_automated(self, step: AutomationStep, text: str) -> None:
@@ -212,4 +215,10 @@ class Journey:
             status=MessageStatus.SENT,
             **values,
         )
-        self._add_event(TimelineEventType.DM, summary, text or None, self.last_message.id)
+        self._add_event(
+            TimelineEventType.DM,
+            summary,
+            text or None,
+            self.last_message.id,
+            is_outbound=direction == Direction.OUT,
+        )

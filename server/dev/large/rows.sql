@@ -69,7 +69,8 @@ FROM generate_series(0, :lead_count * 10 - 1) AS row_index,
 WHERE number = CASE WHEN row_index % 100 = 99 THEN row_index / 100 % 10
     ELSE (row_index + turn) % (:lead_count / 2) END;
 
-INSERT INTO timeline_events (id, workspace_id, contact_id, type, at, ref_id, summary, detail)
+INSERT INTO timeline_events (id, workspace_id, contact_id, type, at, ref_id, summary, detail,
+    is_outbound)
 SELECT gen_random_uuid(), :workspace_id, contact_id,
     (ARRAY['dm', 'web_visit', 'dm', 'email_opened', 'comment'])[1 + turn % 5],
     seen_at + interval '1 hour' - interval '5 minutes' * turn - interval '1 microsecond' * row_index,
@@ -77,7 +78,8 @@ SELECT gen_random_uuid(), :workspace_id, contact_id,
     (ARRAY['Sent a DM', 'Visited the sales page', 'You replied', 'Opened an email',
         'Commented GUIDE'])[1 + turn % 5],
     (ARRAY['Does the course cover rye starters?', '/sourdough-course',
-        'It does! Module 3 is all about rye.', 'Your starter guide', 'GUIDE please!'])[1 + turn % 5]
+        'It does! Module 3 is all about rye.', 'Your starter guide', 'GUIDE please!'])[1 + turn % 5],
+    turn % 5 = 2
 FROM generate_series(0, :lead_count * 10 - 1) AS row_index,
     LATERAL (SELECT row_index / :lead_count AS turn) AS turns,
     people

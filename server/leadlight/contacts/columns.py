@@ -37,7 +37,11 @@ CONTACT_TAGS = func.array(
 CONTACT_LAST_EVENT = (
     select(
         build_json_object(
-            TimelineEvent.type, TimelineEvent.at, TimelineEvent.summary, TimelineEvent.detail
+            TimelineEvent.type,
+            TimelineEvent.at,
+            TimelineEvent.summary,
+            TimelineEvent.detail,
+            TimelineEvent.is_outbound,
         )
     )
     .where(TimelineEvent.contact_id == Contact.id)

@@ -105,3 +105,5 @@ class TimelineEvent(Model):
     ref_id: Mapped[str]
     summary: Mapped[str]
     detail: Mapped[str | None]
+    # True for a DM that the workspace sent.
+    is_outbound: Mapped[bool] = mapped_column(server_default="false")

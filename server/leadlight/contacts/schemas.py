@@ -34,6 +34,7 @@ class LastEvent(ResponseSchema):
     at: datetime
     summary: str
     detail: str | None
+    is_outbound: bool
 
 
 class ContactLead(ResponseSchema):

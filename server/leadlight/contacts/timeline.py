@@ -24,6 +24,7 @@ _SELECT_EVENTS = select(
     TimelineEvent.ref_id,
     TimelineEvent.summary,
     TimelineEvent.detail,
+    TimelineEvent.is_outbound,
 )
 _KEYSET = Keyset(TimelineEvent.at, TimelineEvent.id)
 
@@ -57,6 +58,8 @@ def add_timeline_event(
     at: datetime,
     summary: str,
     detail: str | None = None,
+    *,
+    is_outbound: bool = False,
 ) -> bool:
     """Add an event for the locked `contact`. Return False if `ref_id` was already recorded."""
     event_id = db.session.scalar(
@@ -69,6 +72,7 @@ def add_timeline_event(
             at=at,
             summary=summary,
             detail=detail,
+            is_outbound=is_outbound,
         )
         .on_conflict_do_nothing()
         .returning(TimelineEvent.id)

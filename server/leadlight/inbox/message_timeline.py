@@ -41,6 +41,7 @@ def save_message_event(contact: Contact, message: Message) -> None:
         message.sent_at,
         _summarize_message(message),
         message.text or None,
+        is_outbound=message.direction == Direction.OUT,
     )
     if not is_new:
         update_message_event(contact, message)

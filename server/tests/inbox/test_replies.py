@@ -133,3 +133,16 @@ def test_retry_of_a_sent_message_sends_nothing(instagram, open_window, client, t
 
     assert response.json["status"] == "sent"
     assert len(instagram.messaging.requests) == 1
+
+
+def test_timeline_marks_only_the_reply_as_outbound(open_window, client, task_queue):
+    post_reply(client, "Yes, it does")
+    task_queue.run_all()
+
+    contact_id = get_only_conversation(client)["contactId"]
+    events = client.get(f"/contacts/{contact_id}/timeline").json["items"]
+
+    assert {event["summary"]: event["isOutbound"] for event in events} == {
+        "Sent a DM": False,
+        "You replied": True,
+    }
