@@ -1,8 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 
-import { useSessionStore } from '../stores/session';
-import { getUserStorageKey } from '../stores/userStorage';
+import { createUserStorage, getUserStorageKey } from '../stores/userStorage';
 
 // Increment when the shape of any cached response changes incompatibly.
 const CACHE_VERSION = '1';
@@ -65,26 +64,13 @@ export function clearPersistedCache(userId) {
   return AsyncStorage.removeItem(getCacheKey(userId));
 }
 
-/** Drops a throttled write that is due after the session has ended and the cache was removed. */
-function createSessionStorage(userId) {
-  return {
-    getItem: (key) => AsyncStorage.getItem(key),
-    removeItem: (key) => AsyncStorage.removeItem(key),
-    async setItem(key, value) {
-      if (useSessionStore.getState().user?.id === userId) {
-        await AsyncStorage.setItem(key, value);
-      }
-    },
-  };
-}
-
 /** A query opts out of the device cache with `meta: {persist: false}`. */
 export function createPersistOptions(queryClient, userId) {
   return {
     buster: CACHE_VERSION,
     maxAge: MAX_AGE_MS,
     persister: createAsyncStoragePersister({
-      storage: createSessionStorage(userId),
+      storage: createUserStorage(userId),
       key: getCacheKey(userId),
       throttleTime: WRITE_INTERVAL_MS,
       serialize: (cache) => serializeCache(queryClient, cache),

@@ -3,6 +3,7 @@ import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { formatNumber } from '../../utils/numbers';
+import { countCharacters } from '../../utils/text';
 import { createThemedStyles } from '../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -101,7 +102,7 @@ export function TextField({
 }
 
 function CharacterCounter({ text, limit }) {
-  const characterCount = Array.from(text).length;
+  const characterCount = countCharacters(text);
 
   return (
     <Text variant="caption" color={characterCount > limit ? 'danger' : 'textTertiary'}>

@@ -1,6 +1,6 @@
 import { object, string } from 'yup';
 
-import { formatNumber } from '../../utils/numbers';
+import { createTextSchema } from '../../utils/textSchema';
 import { normalizeEmail } from './identity';
 
 export const MAX_TAG_COUNT = 20;
@@ -13,17 +13,6 @@ export const TAG_LIMIT_MESSAGE = `A contact can have ${MAX_TAG_COUNT} tags. Remo
 
 // yup's own email test rejects addresses in other scripts.
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
-
-/** The server counts code points, and yup's `max` counts UTF-16 code units. */
-function createTextSchema(maxLength) {
-  return string()
-    .trim()
-    .test(
-      'length',
-      `Use at most ${formatNumber(maxLength)} characters`,
-      (text) => Array.from(text).length <= maxLength,
-    );
-}
 
 export function normalizeTag(text) {
   return text.normalize('NFKC').trim().replace(/\s+/g, ' ').toLowerCase();

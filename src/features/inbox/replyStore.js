@@ -1,20 +1,9 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-import { useSessionStore } from '../../stores/session';
-import { getUserStorageKey } from '../../stores/userStorage';
+import { createUserStorage, getUserStorageKey } from '../../stores/userStorage';
 
 export const UNDELIVERED_REASON = "Couldn't reach Leadlight";
-
-function createUserStorage(userId) {
-  return {
-    getItem: (key) => AsyncStorage.getItem(key),
-    // A request that settles after sign-out must not recreate the cleared key.
-    setItem: (key, value) =>
-      useSessionStore.getState().user?.id === userId && AsyncStorage.setItem(key, value),
-  };
-}
 
 /** A request does not outlive the process, so a restored message is failed until it is retried. */
 function selectPersistedState({ drafts, outbox }) {

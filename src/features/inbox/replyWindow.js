@@ -4,7 +4,7 @@ const REPLY_WINDOW_MS = 24 * HOUR_MS;
 const WARNING_THRESHOLD_MS = 6 * HOUR_MS;
 
 /** Returns the milliseconds until the reply window closes, or 0 if it is not open. */
-export function getRemainingWindowMs(lastInboundAt, now) {
+function getRemainingWindowMs(lastInboundAt, now) {
   if (!lastInboundAt) {
     return 0;
   }

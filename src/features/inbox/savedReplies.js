@@ -1,5 +1,6 @@
 import { object, string } from 'yup';
 
+import { createTextSchema } from '../../utils/textSchema';
 import { getLengthError } from './messageText';
 
 export const FIRST_NAME_VARIABLE = '{first_name}';
@@ -11,14 +12,7 @@ const WORD = /\p{L}[\p{L}\p{M}'’-]*/u;
 const TRAILING_SHORTCUT = /(^|\s)\/([^\s/]*)$/;
 
 export const savedReplySchema = object({
-  title: string()
-    .trim()
-    .required('Enter a title')
-    .test(
-      'length',
-      `Use at most ${MAX_TITLE_LENGTH} characters`,
-      (title) => Array.from(title).length <= MAX_TITLE_LENGTH,
-    ),
+  title: createTextSchema(MAX_TITLE_LENGTH).required('Enter a title'),
   text: string()
     .trim()
     .required('Enter a message')

@@ -1,14 +1,9 @@
-import { object, string } from 'yup';
+import { object } from 'yup';
+
+import { createTextSchema } from '../../utils/textSchema';
 
 export const MAX_WORKSPACE_NAME_LENGTH = 60;
 
 export const workspaceNameSchema = object({
-  name: string()
-    .trim()
-    .required('Enter a name')
-    .test(
-      'length',
-      `Use at most ${MAX_WORKSPACE_NAME_LENGTH} characters`,
-      (name) => Array.from(name).length <= MAX_WORKSPACE_NAME_LENGTH,
-    ),
+  name: createTextSchema(MAX_WORKSPACE_NAME_LENGTH).required('Enter a name'),
 });

@@ -1,4 +1,6 @@
-import { object, string } from 'yup';
+import { object } from 'yup';
+
+import { createTextSchema } from '../../utils/textSchema';
 
 export const MAX_CUSTOM_STAGE_COUNT = 12;
 export const MAX_STAGE_NAME_LENGTH = 30;
@@ -12,14 +14,9 @@ export const STAGE_ERROR_MESSAGES = {
 
 /** The server checks uniqueness, because it owns the case folding. */
 export const stageNameSchema = object({
-  name: string()
-    .transform((name) => name.trim().replace(/\s+/g, ' '))
-    .required('Enter a name')
-    .test(
-      'length',
-      `Use at most ${MAX_STAGE_NAME_LENGTH} characters`,
-      (name) => Array.from(name).length <= MAX_STAGE_NAME_LENGTH,
-    ),
+  name: createTextSchema(MAX_STAGE_NAME_LENGTH)
+    .transform((name) => name.replace(/\s+/g, ' '))
+    .required('Enter a name'),
 });
 
 export function countCustomStages(stages) {

@@ -6,6 +6,7 @@ import { useIsOnline } from '../../../api/connectivity';
 import { useServices } from '../../../app/services';
 import { FormSheet } from '../../../components/FormSheet';
 import { Button, Chip, ChipWrap, FormTextField, Text } from '../../../design-system';
+import { truncateText } from '../../../utils/text';
 import { useTagNames } from '../../leads/hooks';
 import { MAX_TAG_LENGTH, normalizeTag, tagSchema } from '../schemas';
 import { getTagErrorMessage, useAddTag } from '../tagHooks';
@@ -14,9 +15,7 @@ const MAX_SUGGESTION_COUNT = 6;
 
 function TagSuggestions({ control, currentTags, isDisabled, onSelect }) {
   const searchText = normalizeTag(useWatch({ control, name: 'name' }));
-  const { data: tagNames = [] } = useTagNames(
-    Array.from(searchText).slice(0, MAX_TAG_LENGTH).join(''),
-  );
+  const { data: tagNames = [] } = useTagNames(truncateText(searchText, MAX_TAG_LENGTH));
   const suggestions = tagNames
     .filter((name) => name.includes(searchText) && !currentTags.includes(name))
     .slice(0, MAX_SUGGESTION_COUNT);

@@ -11,6 +11,7 @@ import {
   useTheme,
 } from '../../../design-system';
 import { formatCount, formatNumber } from '../../../utils/numbers';
+import { sumLeadCounts } from '../../stages/stageCounts';
 import { getStageTone } from '../../stages/stageTone';
 
 const MIN_WIDTH_FOR_TWO_COLUMNS = 360;
@@ -57,7 +58,7 @@ function StageBreakdown({ stages, onOpenLeads }) {
 }
 
 export function PipelineCard({ stages, onOpenLeads }) {
-  const leadCount = stages.reduce((total, stage) => total + stage.leadCount, 0);
+  const leadCount = sumLeadCounts(stages);
 
   return (
     <>

@@ -3,6 +3,7 @@ import { ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
 
 import { useIsOnline } from '../../../api/connectivity';
 import { Button, Notice, Sheet, spacing, Text, TextField, useTheme } from '../../../design-system';
+import { countCharacters } from '../../../utils/text';
 import { MAX_FRAME_COUNT } from '../document/format';
 import { PhotoAccessNotice } from '../editor/photoAccess';
 import { PhotoSelector } from './PhotoSelector';
@@ -70,7 +71,7 @@ export function WriteWithAiSheet({ isOpen, frames, onWritten, onClose }) {
   });
 
   const photoCount = selection.selectedPhotos.length;
-  const isPromptTooLong = Array.from(prompt).length > MAX_PROMPT_LENGTH;
+  const isPromptTooLong = countCharacters(prompt) > MAX_PROMPT_LENGTH;
   const canWrite = isOnline && photoCount > 0 && !selection.isImporting && !isPromptTooLong;
 
   function startWriting() {

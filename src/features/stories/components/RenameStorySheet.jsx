@@ -1,20 +1,14 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
-import { object, string } from 'yup';
+import { object } from 'yup';
 
 import { FormSheet } from '../../../components/FormSheet';
 import { Button, FormTextField } from '../../../design-system';
+import { createTextSchema } from '../../../utils/textSchema';
 import { MAX_TITLE_LENGTH } from '../document/format';
 
 const titleSchema = object({
-  title: string()
-    .trim()
-    .required('Enter a title.')
-    .test(
-      'maxLength',
-      `Use at most ${MAX_TITLE_LENGTH} characters.`,
-      (title) => Array.from(title).length <= MAX_TITLE_LENGTH,
-    ),
+  title: createTextSchema(MAX_TITLE_LENGTH).required('Enter a title.'),
 });
 
 /** Mount it to open it. */

@@ -10,19 +10,18 @@ import {
   Sheet,
   Text,
 } from '../../../design-system';
+import { formatCount } from '../../../utils/numbers';
 import { PhotoAccessNotice } from '../editor/photoAccess';
 import { FrameView } from '../renderer/FrameView';
 
 const PREVIEW_WIDTH = 63;
 
-function formatFrameCount(count) {
-  return count === 1 ? '1 frame' : `${count} frames`;
-}
-
 function ExportResult({ state: { status, savedCount, frameCount } }) {
   switch (status) {
     case 'saved':
-      return <Notice tone="success" title={`Saved ${formatFrameCount(savedCount)} to Photos`} />;
+      return (
+        <Notice tone="success" title={`Saved ${formatCount(savedCount, 'frame')} to Photos`} />
+      );
     case 'accessDenied':
       return <PhotoAccessNotice />;
     case 'sharingNotConfigured':
@@ -94,7 +93,7 @@ export function ExportSheet({ isOpen, frames, activeFrame, storyExport, onClose 
     {
       icon: 'image-multiple-outline',
       title: 'Export story',
-      subtitle: `${formatFrameCount(frames.length)} to Photos, 1080 × 1920`,
+      subtitle: `${formatCount(frames.length, 'frame')} to Photos, 1080 × 1920`,
       onPress: storyExport.exportStory,
     },
     {
