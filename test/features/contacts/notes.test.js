@@ -81,6 +81,32 @@ test('asks before discarding typed text', async () => {
   expect(screen.getByLabelText('Note')).toHaveProp('value', 'Prefers rye');
 });
 
+test('reopens an unsaved note after a relaunch', async () => {
+  await typeNewNote('Prefers rye');
+  screen.unmount();
+
+  await renderContact(server);
+
+  expect(await screen.findByLabelText('Note')).toHaveProp('value', 'Prefers rye');
+});
+
+test.each([[['Save note']], [['Close', 'Discard']]])(
+  'does not reopen a note after %j and a relaunch',
+  async (buttonNames) => {
+    await typeNewNote('Prefers rye');
+    for (const name of buttonNames) {
+      await pressButton(name);
+    }
+    await waitForSheetToClose();
+    screen.unmount();
+
+    await renderContact(server);
+    await screen.findByText('Timeline', { includeHiddenElements: true });
+
+    expect(screen.queryByLabelText('Note')).not.toBeOnTheScreen();
+  },
+);
+
 test('keeps typed text when a teammate deletes the contact', async () => {
   const removedId = server.contact.id;
   await typeNewNote('Prefers rye');

@@ -1,6 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useEffect, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
 
 import { useIsOnline } from '../../../api/connectivity';
 import { getErrorMessage } from '../../../api/errorMessages';
@@ -28,15 +28,25 @@ function DeleteNoteSheet({ contactId, noteId, onDeleted, onClose }) {
   );
 }
 
-/** Edits `note`, or creates it if it has `isNew`. Mount it to open it. */
-export function NoteSheet({ contactId, note, onClose }) {
+/** Edits `note`, or creates it if it has `isNew`, starting from any `draftBody`. Mount it to open it. */
+export function NoteSheet({ contactId, note, onChangeBody, onClose }) {
   const isOnline = useIsOnline();
   const { mutate: saveNote, isPending } = useSaveNote(contactId);
   const [isDeletePromptOpen, setIsDeletePromptOpen] = useState(false);
-  const { control, formState, handleSubmit, setError } = useForm({
+  const { control, handleSubmit, setError, subscribe } = useForm({
     resolver: yupResolver(noteSchema),
-    defaultValues: { body: note.body },
+    defaultValues: { body: note.draftBody ?? note.body },
   });
+  const isDirty = useWatch({ control, name: 'body' }) !== note.body;
+
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values }) => onChangeBody(values.body),
+      }),
+    [subscribe, onChangeBody],
+  );
 
   const submitForm = handleSubmit(({ body }) => {
     // Saving an unchanged body would overwrite a teammate's concurrent edit.
@@ -56,11 +66,7 @@ export function NoteSheet({ contactId, note, onClose }) {
 
   return (
     <>
-      <FormSheet
-        title={note.isNew ? 'New note' : 'Edit note'}
-        isDirty={formState.isDirty}
-        onClose={onClose}
-      >
+      <FormSheet title={note.isNew ? 'New note' : 'Edit note'} isDirty={isDirty} onClose={onClose}>
         <FormTextField
           control={control}
           name="body"

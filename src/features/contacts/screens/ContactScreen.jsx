@@ -16,6 +16,7 @@ import { EditContactSheet } from '../components/EditContactSheet';
 import { NoteSheet } from '../components/NoteSheet';
 import { useIsRemovingContact } from '../contactMutations';
 import { useContact } from '../hooks';
+import { useNoteDraft } from '../noteDraft';
 import { useNotes } from '../noteHooks';
 
 // The list scrolls under the bottom inset.
@@ -72,7 +73,7 @@ export function ContactScreen({ navigation, route }) {
   const query = useContact(contactId);
   const notes = useNotes(contactId);
   const isRemoving = useIsRemovingContact(contactId);
-  const [openNote, setOpenNote] = useState(null);
+  const { note, openNote, storeDraft, closeNote } = useNoteDraft(contactId);
 
   const missingContactState = (
     <EmptyState
@@ -98,14 +99,19 @@ export function ContactScreen({ navigation, route }) {
             key={contact.id}
             contact={contact}
             notes={notes}
-            onOpenNote={setOpenNote}
+            onOpenNote={openNote}
             onRefresh={() => Promise.all([query.refetch(), notes.refetch()])}
           />
         )}
       </QueryStates>
       {/* Outside `Contact`, so that typed text survives a teammate's deletion of the contact. */}
-      {openNote && (
-        <NoteSheet contactId={contactId} note={openNote} onClose={() => setOpenNote(null)} />
+      {note && (
+        <NoteSheet
+          contactId={contactId}
+          note={note}
+          onChangeBody={storeDraft}
+          onClose={closeNote}
+        />
       )}
     </Screen>
   );
