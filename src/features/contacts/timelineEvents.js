@@ -8,6 +8,8 @@ const EVENT_APPEARANCES = {
   order: { icon: 'shopping-outline', tone: 'success' },
 };
 
+const OUTBOUND_APPEARANCE = { icon: 'send-outline', tone: 'neutral' };
+
 // For a type that a later server release adds.
 const DEFAULT_APPEARANCE = { icon: 'circle-outline', tone: 'neutral' };
 
@@ -22,7 +24,10 @@ export const TIMELINE_FILTERS = [
   { label: 'Visits', types: ['web_visit'], emptyMessage: 'No website visits yet' },
 ];
 
-/** Returns the `{icon, tone}` of a timeline event type. */
-export function getEventAppearance(type) {
+/** Returns the `{icon, tone}` of a timeline event. */
+export function getEventAppearance({ type, isOutbound }) {
+  if (isOutbound) {
+    return OUTBOUND_APPEARANCE;
+  }
   return EVENT_APPEARANCES[type] ?? DEFAULT_APPEARANCE;
 }

@@ -1,15 +1,12 @@
 import { LEAD_SOURCES } from './leadSources';
 
-/** One line of text. A DM keeps its summary, which tells who wrote it. */
-export function describeLastEvent({ type, summary, detail }) {
+/** One line of text. Only the contact's own words are quoted. */
+export function describeLastEvent({ type, summary, detail, isOutbound }) {
   const text = detail?.trim().replace(/\s+/g, ' ');
-  if (!text) {
+  if (!text || isOutbound) {
     return summary;
   }
-  if (type === 'comment') {
-    return `“${text}”`;
-  }
-  return type === 'dm' ? `${summary}: “${text}”` : `${summary} · ${text}`;
+  return type === 'comment' || type === 'dm' ? `“${text}”` : `${summary} · ${text}`;
 }
 
 export function describeLeadSource({ source, keyword }) {

@@ -132,6 +132,7 @@ describe('rows', () => {
     ['Auto', { lastMessage: buildLastMessage({ direction: 'out', automated: true }) }],
     ['Not sent', { lastMessage: buildLastMessage({ direction: 'out', status: 'failed' }) }],
     ['Closed', { lastInboundAt: getTimeHoursAgo(25) }],
+    ['No reply', { lastInboundAt: null }],
     ['Opening DM queued', { openingQueued: true }],
   ])('shows "%s"', async (label, overrides) => {
     mockConversations([buildConversation(overrides)]);

@@ -18,7 +18,7 @@ export const TimelineRow = memo(function TimelineRow({ event, isLast, onOpenConv
   return (
     <Container accessible onPress={onPress} style={styles.row}>
       <View style={styles.rail}>
-        <IconTile {...getEventAppearance(event.type)} size={TIMELINE_ICON_SIZE} />
+        <IconTile {...getEventAppearance(event)} size={TIMELINE_ICON_SIZE} />
         {!isLast && <View style={styles.connector} />}
       </View>
       <View style={styles.texts}>
@@ -32,7 +32,7 @@ export const TimelineRow = memo(function TimelineRow({ event, isLast, onOpenConv
         </View>
         {Boolean(event.detail) && (
           <Text variant="secondary" color="textSecondary" numberOfLines={3}>
-            {isMessage ? `“${event.detail}”` : event.detail}
+            {isMessage && !event.isOutbound ? `“${event.detail}”` : event.detail}
           </Text>
         )}
       </View>

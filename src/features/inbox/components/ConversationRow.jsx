@@ -59,6 +59,7 @@ function describeRow(conversation, preview, now) {
     preview.badge?.label,
     preview.text,
     formatTimeAgo(lastMessageAt, now),
+    !lastInboundAt && "they haven't replied yet",
     countdown ? `${countdown.label} left to reply` : 'reply window closed',
   ]
     .filter(Boolean)

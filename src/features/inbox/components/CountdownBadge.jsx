@@ -6,6 +6,10 @@ import { getCountdown } from '../replyWindow';
 export function CountdownBadge({ lastInboundAt, suffix }) {
   const countdown = getCountdown(lastInboundAt, useNow());
 
+  // A comment opens no window, so there has been none to close.
+  if (!lastInboundAt) {
+    return <Badge label="No reply" />;
+  }
   if (!countdown) {
     return <Badge icon="lock-outline" label="Closed" />;
   }

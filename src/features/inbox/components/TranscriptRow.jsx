@@ -22,7 +22,7 @@ function DaySeparator({ time }) {
 }
 
 function TimelineEvent({ event }) {
-  const { icon, tone } = getEventAppearance(event.type);
+  const { icon, tone } = getEventAppearance(event);
   const { foreground, tint } = useTheme().tones[tone];
 
   return (
