@@ -1,12 +1,17 @@
 import { useEffect, useRef } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Chip, ChipRow, spacing } from '../../../design-system';
 import { getStageTone } from '../../stages/stageTone';
+
+// Fits every system stage's name. A longer name is truncated, so the next chip stays in view.
+const MAX_CHIP_WIDTH = 150;
 
 /** One chip per stage. `stages` starts with the stage of `lead`; the others move it. */
 export function StageChips({ lead, stages, isDisabled, onMove }) {
   const scrollViewRef = useRef(null);
   const [currentStage, ...otherStages] = stages;
+  const chipStyle = { maxWidth: MAX_CHIP_WIDTH * useWindowDimensions().fontScale };
 
   // The list recycles this row for other leads.
   useEffect(() => {
@@ -14,7 +19,8 @@ export function StageChips({ lead, stages, isDisabled, onMove }) {
   }, [lead.id]);
 
   return (
-    <ChipRow ref={scrollViewRef} inset={spacing.md}>
+    // Without `nestedScrollEnabled`, the stage pager takes every horizontal drag on Android.
+    <ChipRow ref={scrollViewRef} nestedScrollEnabled inset={spacing.md}>
       <Chip
         isSelected
         disabled
@@ -23,6 +29,7 @@ export function StageChips({ lead, stages, isDisabled, onMove }) {
         label={currentStage.name}
         aria-label={`Current stage: ${currentStage.name}`}
         tone={getStageTone(currentStage)}
+        style={chipStyle}
       />
       {otherStages.map((stage) => (
         <Chip
@@ -30,6 +37,7 @@ export function StageChips({ lead, stages, isDisabled, onMove }) {
           label={stage.name}
           aria-label={`Move to ${stage.name}`}
           disabled={isDisabled}
+          style={chipStyle}
           onPress={() => onMove(lead, stage)}
         />
       ))}
