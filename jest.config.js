@@ -15,6 +15,8 @@ const TRANSFORMED_PACKAGES = [
   'until-async',
 ];
 
+process.env.TZ = 'UTC';
+
 module.exports = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/test'],
@@ -24,6 +26,7 @@ module.exports = {
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
     '@shopify/flash-list/jestSetup',
+    '<rootDir>/test/setup/clock.js',
     '<rootDir>/test/setup/libraryMocks.js',
   ],
   setupFilesAfterEnv: ['<rootDir>/test/setup/lifecycle.js'],

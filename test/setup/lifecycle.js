@@ -1,13 +1,20 @@
 import { clearAllMockStorages } from '@react-native-async-storage/async-storage/jest';
+import { cleanup, configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
-import { mockServer } from './mockServer';
+import { mockServer, settleRequests } from './mockServer';
 
 setUpTests();
+// The default of 1 s is shorter than a screen's first render on a slow machine.
+configure({ asyncUtilTimeout: 15_000 });
 
 beforeAll(() => mockServer.listen({ onUnhandledRequest: 'error' }));
 
-afterEach(() => {
+// The app unmounts first, so that it makes no request or write after the mocks are reset.
+afterEach(async () => {
+  cleanup();
+  jest.useRealTimers();
+  await settleRequests();
   mockServer.resetHandlers();
   clearAllMockStorages();
 });

@@ -1,6 +1,6 @@
 import { http, HttpResponse } from 'msw';
 
-import { mockServer } from '../setup/mockServer';
+import { failAtTestEnd, mockServer } from '../setup/mockServer';
 
 export const API_URL = 'https://api.leadlight.test';
 
@@ -10,12 +10,7 @@ export function createErrorResponse(status, code, fields) {
 
 export const createNetworkError = () => HttpResponse.error();
 
-const pendingResolvers = [];
-
-// An unanswered request would keep Jest running until the client's timeout.
-afterAll(() => pendingResolvers.forEach((resolve) => resolve(createNetworkError())));
-
-export const createPendingResponse = () => new Promise((resolve) => pendingResolvers.push(resolve));
+export const createPendingResponse = () => new Promise(() => {});
 
 async function readRequest({ request, params }) {
   const isJson = request.headers.get('Content-Type')?.includes('json');
@@ -42,7 +37,9 @@ export function mockRoute(route, response) {
       if (response instanceof Response) {
         return response.clone();
       }
-      const result = typeof response === 'function' ? await response(request) : response;
+      const result = await failAtTestEnd(
+        typeof response === 'function' ? response(request) : response,
+      );
       return result instanceof Response ? result : HttpResponse.json(result ?? null);
     }),
   );
