@@ -23,7 +23,6 @@ import {
 } from '../support';
 
 const START_TIME = Date.parse('2027-01-11T12:00:00Z');
-const GAP_RECOVERY_OPTIONS = { timeout: 10_000 };
 
 function buildLead(ageMinutes, overrides) {
   return {
@@ -187,7 +186,7 @@ describe('catch-up', () => {
 
     await emitRawEvent('sync.heartbeat', { revision: 2 });
 
-    await waitFor(() => expect(result.current.data).toEqual(rows), GAP_RECOVERY_OPTIONS);
+    await waitFor(() => expect(result.current.data).toEqual(rows));
   });
 
   test('reloads the first page when the cursor has expired', async () => {

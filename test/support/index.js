@@ -1,5 +1,6 @@
 export * from './api';
 export * from './appEnvironment';
 export * from './builders';
+export * from './controls';
 export * from './realtime';
 export * from './render';

@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { EMPTY_VIEW, UPDATE_MODES, updateView } from './visibleLeads';
 
 /** How long after a touch arrivals stay held, so that a series of taps hits the intended rows. */
-export const IDLE_DELAY_MS = 1_500;
+const IDLE_DELAY_MS = 1_500;
 const TOP_OFFSET_TOLERANCE = 8;
 // FlashList updates its anchor 100 ms after the last scroll event. A row inserted sooner would end
 // up above the viewport.

@@ -11,11 +11,12 @@ import {
   createPendingResponse,
   emitEvent,
   mockRoute,
+  pressButton,
   setIsOnline,
 } from '../../support';
 import { HOT } from '../stages/builders';
 import { buildTimelineEvent } from './builders';
-import { mockContactServer, pressButton, renderContact } from './contactScreen';
+import { mockContactServer, renderContact } from './contactScreen';
 
 describe('states', () => {
   test('shows lifetime value, orders, stage and source', async () => {

@@ -6,10 +6,12 @@ import {
   createDeferred,
   createErrorResponse,
   emitEvent,
+  enterText,
   mockRoute,
+  pressButton,
 } from '../../support';
 import { buildContact, buildSearchResult } from './builders';
-import { enterText, mockContactServer, pressButton, renderContact } from './contactScreen';
+import { mockContactServer, renderContact } from './contactScreen';
 
 const EMAIL = 'nora@example.com';
 const EMAIL_ONLY_FIELDS = { handle: null, name: null, conversationId: null };

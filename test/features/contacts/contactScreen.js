@@ -1,5 +1,3 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
 import { ContactScreen } from '../../../src/features/contacts/screens/ContactScreen';
 import {
   buildPage,
@@ -32,13 +30,4 @@ export function mockContactServer(contactOverrides) {
 
 export function renderContact({ contact }, options) {
   return renderScreen(ContactScreen, { params: { contactId: contact.id }, ...options });
-}
-
-/** Presses the last match, which is in the top sheet. */
-export async function pressButton(name) {
-  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
-}
-
-export function enterText(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
 }

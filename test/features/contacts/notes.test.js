@@ -6,10 +6,12 @@ import {
   createId,
   createNetworkError,
   emitEvent,
+  enterText,
   mockRoute,
+  pressButton,
 } from '../../support';
 import { buildNote } from './builders';
-import { enterText, mockContactServer, pressButton, renderContact } from './contactScreen';
+import { mockContactServer, renderContact } from './contactScreen';
 
 let server;
 

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildPage, createErrorResponse, mockRoute } from '../../support';
-import { enterText, mockContactServer, pressButton, renderContact } from './contactScreen';
+import { buildPage, createErrorResponse, enterText, mockRoute, pressButton } from '../../support';
+import { mockContactServer, renderContact } from './contactScreen';
 
 let server;
 let addRequests;

@@ -9,11 +9,11 @@ import {
   createPendingResponse,
   emitEvent,
   mockRoute,
+  pressButton,
 } from '../../support';
 import { buildConversation, buildMessage, getTimeMinutesAgo } from './builders';
 import {
   mockConversation,
-  pressButton,
   renderConversation,
   renderConversationScreen,
   sendReply,

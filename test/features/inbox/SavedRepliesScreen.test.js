@@ -1,12 +1,16 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { SavedRepliesScreen } from '../../../src/features/inbox/screens/SavedRepliesScreen';
-import { createErrorResponse, mockListRoute, mockRoute, renderScreen } from '../../support';
+import {
+  createErrorResponse,
+  mockListRoute,
+  mockRoute,
+  pressButton,
+  renderScreen,
+} from '../../support';
 import { buildSavedReply } from './builders';
 
 let savedReplies;
-
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 async function fillNewReply({ title = 'Refunds', text = 'You have 30 days.' } = {}) {
   await renderScreen(SavedRepliesScreen);

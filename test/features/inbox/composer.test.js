@@ -7,12 +7,12 @@ import {
   createNetworkError,
   emitEvent,
   mockRoute,
+  pressButton,
   setIsOnline,
 } from '../../support';
 import { buildSavedReply, getTimeHoursAgo } from './builders';
 import {
   getComposer,
-  pressButton,
   renderConversation,
   renderConversationScreen,
   sendReply,

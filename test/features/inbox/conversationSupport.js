@@ -6,6 +6,7 @@ import {
   createId,
   mockListRoute,
   mockRoute,
+  pressButton,
   renderScreen,
   USER_ID,
 } from '../../support';
@@ -78,10 +79,6 @@ export async function renderConversation(options) {
 }
 
 export const getComposer = () => screen.getByLabelText('Message');
-
-export async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 export async function sendReply(text) {
   fireEvent.changeText(getComposer(), text);

@@ -7,11 +7,12 @@ import {
   createErrorResponse,
   createPendingResponse,
   mockRoute,
+  pressButton,
   renderScreen,
   setIsOnline,
 } from '../../support';
 import { HOT } from '../stages/builders';
-import { findLead, findTab, getChip, pressButton, queryLead, renderLeads } from './leadsPage';
+import { findLead, findTab, getChip, queryLead, renderLeads } from './leadsPage';
 import { buildLead, mockPipelineServer } from './pipelineServer';
 
 describe('a card', () => {

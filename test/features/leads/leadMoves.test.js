@@ -4,16 +4,16 @@ import { useLeads } from '../../../src/features/leads/hooks';
 import { NO_FILTER } from '../../../src/features/leads/leadFilter';
 import * as leadText from '../../../src/features/leads/leadText';
 import { useMoveLeads } from '../../../src/features/leads/useMoveLeads';
-import { IDLE_DELAY_MS } from '../../../src/features/leads/useVisibleLeads';
 import {
   createDeferred,
   createNetworkError,
   emitEvent,
   mockRoute,
+  pressButton,
   renderAppHook,
 } from '../../support';
 import { DM_SENT, HOT } from '../stages/builders';
-import { findLead, findTab, getChip, pressButton, queryLead, renderLeads } from './leadsPage';
+import { findLead, findTab, getChip, queryLead, renderLeads } from './leadsPage';
 import { buildLead, mockPipelineServer } from './pipelineServer';
 
 const nora = buildLead('nora.bakes', { ageMinutes: 4 });
@@ -173,9 +173,7 @@ describe('a live update', () => {
     expect(queryLead('new.baker')).toBeNull();
     expect(screen.getByRole('button', { name: '1 new lead' })).toBeOnTheScreen();
     fireEvent(getList(), 'touchEnd');
-    await waitFor(() => expect(queryLead('new.baker')).toBeOnTheScreen(), {
-      timeout: 3 * IDLE_DELAY_MS,
-    });
+    await waitFor(() => expect(queryLead('new.baker')).toBeOnTheScreen());
   });
 
   test('removes a card only after the touch ends', async () => {

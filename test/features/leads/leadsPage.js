@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { LeadsScreen } from '../../../src/features/leads/screens/LeadsScreen';
 import { renderScreen } from '../../support';
@@ -16,10 +16,6 @@ export function getChip(handle, stageName) {
   return within(screen.getByLabelText(handle)).getByRole('button', {
     name: `Move to ${stageName}`,
   });
-}
-
-export async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 /** Renders Leads and waits for the first of `leads`, which must be in the opening stage. */

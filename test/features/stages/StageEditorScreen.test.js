@@ -7,10 +7,10 @@ import {
   createNetworkError,
   createPendingResponse,
   mockRoute,
+  pressButton,
   renderScreen,
   setIsOnline,
 } from '../../support';
-import { pressButton } from '../leads/leadsPage';
 import { BOUGHT, buildStage, DM_SENT, EMAIL_GIVEN, FREEBIE_OPENED, HOT, STAGES } from './builders';
 
 const STAGES_WITH_HOT_LEADS = STAGES.map((stage) =>

@@ -151,7 +151,7 @@ describe('push', () => {
   test('sends an edit without being asked', async () => {
     editStory({ title: 'Edited' });
 
-    await waitFor(() => expect(getRemoteTitles()).toEqual(['Edited']), { timeout: 5000 });
+    await waitFor(() => expect(getRemoteTitles()).toEqual(['Edited']));
   });
 
   test('coalesces edits per story and replays them in order', async () => {
@@ -278,7 +278,7 @@ describe('a photo that the server rejects', () => {
   test('is not uploaded again with an edit', async () => {
     editStory({ title: 'Edited' });
 
-    await waitFor(() => expect(getRemoteTitles()).toEqual(['Edited']), { timeout: 5000 });
+    await waitFor(() => expect(getRemoteTitles()).toEqual(['Edited']));
 
     expect(uploadRequests).toHaveLength(1);
   });

@@ -19,8 +19,6 @@ import {
   reopenEditor,
 } from '../../../support/storyEditor';
 
-const SYNC_TIMEOUT = { timeout: 10_000 };
-
 const buildStickerFrame = (...stickerIds) => ({
   layers: stickerIds.map((stickerId) => createStickerLayer(stickerId)),
 });
@@ -48,10 +46,7 @@ async function startSlowImport(options) {
 }
 
 function expectSyncedFrames({ server, storyId }, expectedFrames) {
-  return waitFor(
-    () => expect(server.stories.get(storyId)?.frames).toMatchObject(expectedFrames),
-    SYNC_TIMEOUT,
-  );
+  return waitFor(() => expect(server.stories.get(storyId)?.frames).toMatchObject(expectedFrames));
 }
 
 describe('text', () => {
@@ -284,7 +279,7 @@ describe('changes from another device', () => {
   test('appear on the canvas and cannot be undone', async () => {
     const { server, storyId } = await renderEditor();
     pressButton('Add frame');
-    await screen.findByText('Saved', {}, SYNC_TIMEOUT);
+    await screen.findByText('Saved');
 
     const item = server.editStory(storyId, { frames: [createFrame(buildStickerFrame('sun'))] });
     await emitEvent('story.updated', { item });
@@ -295,7 +290,7 @@ describe('changes from another device', () => {
 
   test('a deletion closes the editor and says why', async () => {
     const { server, storyId, getCurrentRoute } = await renderEditor();
-    await screen.findByText('Saved', {}, SYNC_TIMEOUT);
+    await screen.findByText('Saved');
 
     server.removeStory(storyId);
     await emitEvent('story.updated', { removedId: storyId });

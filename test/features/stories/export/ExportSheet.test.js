@@ -37,7 +37,7 @@ test('"Export story" uploads the PNGs with the next sync', async () => {
 
   chooseExportOption('Export story');
 
-  await waitFor(() => expect(server.exportRequests).toHaveLength(1), { timeout: 10_000 });
+  await waitFor(() => expect(server.exportRequests).toHaveLength(1));
   expect(server.exportRequests[0].body.mediaKeys).toHaveLength(2);
 });
 
