@@ -3,6 +3,7 @@ const { defineConfig } = require('@playwright/test');
 
 const { getTestStackSettings } = require('./dev/scripts/stackSettings');
 const { findChromium } = require('./e2e/support/chromium');
+const { getDaytimeZone } = require('./e2e/support/timeZone');
 
 const stack = getTestStackSettings();
 
@@ -33,7 +34,7 @@ module.exports = defineConfig({
     isMobile: true,
     hasTouch: true,
     locale: 'en-US',
-    timezoneId: 'UTC',
+    timezoneId: getDaytimeZone(),
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
     launchOptions: {

@@ -5,5 +5,5 @@ module.exports = {
   testDir: 'e2e/screenshots',
   testIgnore: [],
   timeout: 180_000,
-  use: { ...baseConfig.use, deviceScaleFactor: 2 },
+  use: { ...baseConfig.use, deviceScaleFactor: 2, timezoneId: 'America/New_York' },
 };

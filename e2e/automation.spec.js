@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { clickButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import {
   getConversationRow,
@@ -7,7 +8,6 @@ import {
   listSentTexts,
   openConversation,
   openInbox,
-  pressButton,
   sendReply,
 } from './support/inbox';
 
@@ -20,7 +20,7 @@ test.describe('a running automation with an open window', () => {
     await expect.poll(() => listSentTexts(instagram)).toHaveLength(1);
     await openApp();
     await openInbox(page);
-    await pressButton(page, 'Automated');
+    await clickButton(page, 'Automated');
     await getConversationRow(page, HANDLE).click();
   });
 
@@ -32,7 +32,7 @@ test.describe('a running automation with an open window', () => {
     await sendReply(page, 'Hi Isla, Maya here!');
     await expect(page.getByRole('dialog', { name: 'Stop the automation?' })).toBeVisible();
 
-    await pressButton(page, 'Stop and send');
+    await clickButton(page, 'Stop and send');
 
     await expect.poll(() => listSentTexts(instagram)).toContain('Hi Isla, Maya here!');
     await expect(page.getByText('Automation stopped')).toBeVisible();
@@ -42,10 +42,10 @@ test.describe('a running automation with an open window', () => {
   });
 
   test('Stop automation removes it from the Automated filter', async ({ page }) => {
-    await pressButton(page, 'Stop automation');
+    await clickButton(page, 'Stop automation');
     await expect(page.getByRole('button', { name: 'Resume on the web' })).toBeVisible();
 
-    await pressButton(page, 'Back');
+    await clickButton(page, 'Back');
 
     await expect(page.getByRole('heading', { name: 'No automations running' })).toBeVisible();
   });

@@ -1,7 +1,6 @@
 import {
   acceptInvitation,
   addVirtualAuthenticator,
-  clickButton,
   CONSOLE_URL,
   createEmail,
   inviteMember,
@@ -10,6 +9,7 @@ import {
   runAccountCommand,
   waitForMailedLink,
 } from './support/console';
+import { clickButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { submitCredentials } from './support/signIn';
 

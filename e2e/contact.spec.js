@@ -4,16 +4,15 @@ import { subMinutes } from 'date-fns';
 
 import {
   createInstagramContact,
-  getButton,
-  getDialog,
   getSearchField,
   openContact,
   scrollUntilVisible,
   submitContactEdit,
   waitForContact,
 } from './support/contacts';
+import { getButton, getDialog } from './support/controls';
 import { test as baseTest, expect } from './support/fixtures';
-import { relaunchOffline } from './support/offline';
+import { relaunchOffline, waitForCachedQuery } from './support/offline';
 
 const EMAIL = 'nora@example.com';
 
@@ -245,9 +244,9 @@ test('shows a cached contact after an offline relaunch', async ({
 }) => {
   await ownerApi.post(`/contacts/${nora.id}/notes`, { id: randomUUID(), body: 'Likes rye' });
   await openNora();
-  await expect
-    .poll(() => page.evaluate(() => Object.values(localStorage).join()))
-    .toMatch(/(?=.*Likes rye)(?=.*"timeline")(?=.*"stages")/s);
+  for (const keyPart of ['contactSearch', 'contact', 'notes', 'timeline', 'stages']) {
+    await waitForCachedQuery(page, keyPart);
+  }
 
   await relaunchOffline(page, workspace);
   await page.getByRole('button', { name: /^Search/ }).click();

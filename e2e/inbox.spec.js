@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { subHours, subMinutes } from 'date-fns';
 
+import { clickButton } from './support/controls';
 import { expect, test as baseTest } from './support/fixtures';
 import {
   getComposer,
@@ -10,7 +11,6 @@ import {
   listSentTexts,
   openConversation,
   openInbox,
-  pressButton,
   sendReply,
 } from './support/inbox';
 
@@ -116,7 +116,7 @@ test('a reply that Instagram refuses shows "Window closed" and can be retried', 
   await sendReply(page, 'It does!');
   await expect(page.getByRole('alert')).toContainText('Window closed');
 
-  await pressButton(page, 'Retry');
+  await clickButton(page, 'Retry');
 
   await expect(page.getByText(/^Sent · /)).toBeVisible();
   expect(await listSentTexts(instagram)).toEqual(['It does!']);
@@ -146,7 +146,7 @@ test('a reply that never reached the server survives a relaunch', async ({
 
   await page.reload();
   await openConversation(page, HANDLE);
-  await pressButton(page, 'Retry');
+  await clickButton(page, 'Retry');
 
   await expect.poll(() => listSentTexts(instagram)).toEqual(['It does!']);
 });
@@ -174,17 +174,17 @@ test('the awaiting-reply queue is cleared in order, with three taps per reply', 
   await instagram.sendDirectMessage(nora, QUESTION, { sentAt: subHours(new Date(), 23) });
   await openApp();
   await openInbox(page);
-  await pressButton(page, 'Awaiting reply · 2');
+  await clickButton(page, 'Awaiting reply · 2');
   await expect(
     page.getByText(/^(nora\.bakes|theo\.makes)$/).filter({ visible: true }),
   ).toContainText([HANDLE, 'theo.makes']);
   await getConversationRow(page, HANDLE).click();
 
-  await pressButton(page, 'Rye');
-  await pressButton(page, 'Send');
-  await pressButton(page, 'Next: theo.makes');
-  await pressButton(page, 'No reply needed');
-  await pressButton(page, 'Back');
+  await clickButton(page, 'Rye');
+  await clickButton(page, 'Send');
+  await clickButton(page, 'Next: theo.makes');
+  await clickButton(page, 'No reply needed');
+  await clickButton(page, 'Back');
 
   await expect(page.getByRole('heading', { name: "You're all caught up" })).toBeVisible();
   await expect(page.getByRole('tab', { name: 'Inbox', exact: true })).toBeVisible();
@@ -194,15 +194,15 @@ test('the awaiting-reply queue is cleared in order, with three taps per reply', 
 test('a saved reply written in the app is inserted by typing /', async ({
   conversationPage: page,
 }) => {
-  await pressButton(page, 'Insert a saved reply');
-  await pressButton(page, 'Write a saved reply');
-  await pressButton(page, 'New saved reply');
+  await clickButton(page, 'Insert a saved reply');
+  await clickButton(page, 'Write a saved reply');
+  await clickButton(page, 'New saved reply');
   const sheet = page.getByRole('dialog', { name: 'New saved reply' });
   await sheet.getByLabel('Title').fill('Price');
   await sheet.getByLabel('Message').fill('It is $100, {first_name}.');
-  await pressButton(page, 'Save');
+  await clickButton(page, 'Save');
   await expect(sheet).toBeHidden();
-  await pressButton(page, 'Back');
+  await clickButton(page, 'Back');
 
   await getComposer(page).pressSequentially('/pri');
   await page.getByRole('button', { name: /^Price/ }).click();
@@ -222,7 +222,7 @@ test('a long draft stays on screen in the height that a keyboard leaves', async 
 });
 
 test('the header links to the contact, which links back', async ({ conversationPage: page }) => {
-  await pressButton(page, `View contact ${HANDLE}`);
+  await clickButton(page, `View contact ${HANDLE}`);
   await expect(page.getByRole('heading', { name: 'Nora Lind' })).toBeVisible();
 
   await page.getByRole('button', { name: /conversation/i }).click();
@@ -231,7 +231,7 @@ test('the header links to the contact, which links back', async ({ conversationP
 });
 
 test('a push banner opens its conversation', async ({ conversationPage: page }) => {
-  await pressButton(page, 'Back');
+  await clickButton(page, 'Back');
   await page.getByRole('tab', { name: 'Home' }).click();
 
   await page.evaluate(() => window.leadlightDev.push.emitCannedMessage());

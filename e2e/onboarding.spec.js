@@ -1,12 +1,12 @@
 import {
   acceptInvitation,
   addVirtualAuthenticator,
-  clickButton,
   createEmail,
   NEW_PASSWORD,
   runAccountCommand,
   waitForMailedLink,
 } from './support/console';
+import { clickButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { createInstagram } from './support/instagram';
 import { submitCredentials } from './support/signIn';

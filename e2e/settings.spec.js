@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { holdRequests, waitForCachedQuery } from './support/offline';
 import { submitCredentials } from './support/signIn';
 
 const openSettings = (page) => page.getByRole('button', { name: 'Settings' }).click();
@@ -66,12 +67,9 @@ test('cached connections show after a relaunch with no response', async ({
 }) => {
   await openApp();
   await openSettings(page);
-  // Home's response has the same fields, so only the query key identifies this cache entry.
-  await expect
-    .poll(() => page.evaluate(() => Object.values(localStorage).join()))
-    .toContain('"connections"]');
+  await waitForCachedQuery(page, 'connections');
 
-  await page.route(`${workspace.apiUrl}/**`, () => {});
+  await holdRequests(page, workspace);
   await page.reload();
   await openSettings(page);
 

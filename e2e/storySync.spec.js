@@ -1,5 +1,6 @@
 import { PNG } from 'pngjs';
 
+import { getButton } from './support/controls';
 import { expect } from './support/fixtures';
 import { buildTextLayer, test as editorTest } from './support/storyEditor';
 import { choosePhotos, createPhoto } from './support/storyServices';
@@ -21,7 +22,6 @@ const test = editorTest.extend({
 
 const FRAMES = [{ layers: [buildTextLayer({ text: 'Original' }, { y: 0.2 })] }];
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getCard = (page, title) => page.getByRole('button', { name: new RegExp(`^${title}, `) });
 
 async function chooseAction(page, title, action) {

@@ -12,8 +12,5 @@ export const storyServices = {
   storySharing: new FakeStorySharing(),
 };
 
-// Playwright and the browser console read the saved and shared images here.
-window.storyServices = storyServices;
-
 // view-shot loads this chunk on its first capture, which would fail while the preview is offline.
 import('html2canvas-pro');

@@ -1,11 +1,10 @@
 import {
   createInstagramContact,
-  getButton,
-  getDialog,
   openContact,
   submitContactEdit,
   waitForContact,
 } from '../support/contacts';
+import { getButton, getDialog } from '../support/controls';
 import { expect, test } from '../support/screenshotFixtures';
 
 const CONTACT_URL = /\/contacts\/[\w-]+$/;

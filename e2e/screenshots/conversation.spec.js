@@ -1,11 +1,11 @@
 import { subHours } from 'date-fns';
 
+import { clickButton } from '../support/controls';
 import {
   getComposer,
   getConversationRow,
   openConversation,
   openInbox,
-  pressButton,
   sendReply,
 } from '../support/inbox';
 import { expect, test } from '../support/screenshotFixtures';
@@ -26,9 +26,9 @@ test.describe('demo workspace', () => {
   test('replying', async ({ page, capture }) => {
     await openWaitingConversation(page, 'nora.bakes');
     await capture('story-reply');
-    await pressButton(page, 'Insert a saved reply');
+    await clickButton(page, 'Insert a saved reply');
     await capture('saved-reply-sheet');
-    await pressButton(page, 'Close');
+    await clickButton(page, 'Close');
     await getComposer(page).fill('/');
     await capture('saved-reply-suggestions');
     await getComposer(page).fill('Rye starters are lively and quick to ferment. '.repeat(23));
@@ -49,19 +49,19 @@ test.describe('demo workspace', () => {
     ]) {
       await openWaitingConversation(page, handle);
       await capture(stateName);
-      await pressButton(page, 'Back');
+      await clickButton(page, 'Back');
     }
   });
 
   test('automation', async ({ page, capture }) => {
     await openConversation(page, 'isla.and.oak');
     await capture('not-replied-yet');
-    await pressButton(page, 'Back');
+    await clickButton(page, 'Back');
     await openConversation(page, 'ravi_proofs');
     await capture('automation-running');
     await sendReply(page, 'No catch at all!');
     await capture('stop-prompt');
-    await pressButton(page, 'Stop and send');
+    await clickButton(page, 'Stop and send');
     await capture('automation-stopped');
   });
 });
@@ -89,7 +89,7 @@ test.describe('one contact', () => {
     await sendReply(page, 'Are you there?');
     await expect(page.getByRole('button', { name: 'Reconnect' })).toBeVisible();
     await capture('token-expired');
-    await pressButton(page, 'Back');
+    await clickButton(page, 'Back');
     await capture('token-expired-inbox');
   });
 

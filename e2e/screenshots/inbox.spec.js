@@ -1,4 +1,5 @@
-import { getConversationRow, openInbox, pressButton } from '../support/inbox';
+import { clickButton } from '../support/controls';
+import { getConversationRow, openInbox } from '../support/inbox';
 import { expect, test } from '../support/screenshotFixtures';
 
 const LIST_URL = /\/conversations\?/;
@@ -18,7 +19,7 @@ test.describe('demo workspace', () => {
     await capture('archive-undo');
     await page.getByRole('button', { name: /^Awaiting reply/ }).click();
     await capture('awaiting-reply');
-    await pressButton(page, 'Automated');
+    await clickButton(page, 'Automated');
     await capture('automated');
     await page.getByRole('tab', { name: 'Archived' }).click();
     await capture('archived');
@@ -33,11 +34,11 @@ test.describe('demo workspace', () => {
   });
 
   test('saved replies', async ({ page, capture }) => {
-    await pressButton(page, 'Saved replies');
+    await clickButton(page, 'Saved replies');
     await capture('saved-replies');
-    await pressButton(page, 'New saved reply');
-    await pressButton(page, 'First name');
-    await pressButton(page, 'Save');
+    await clickButton(page, 'New saved reply');
+    await clickButton(page, 'First name');
+    await clickButton(page, 'Save');
     await capture('saved-reply-form');
   });
 });
@@ -46,9 +47,9 @@ test('empty', async ({ page, openApp, capture }) => {
   await openApp();
   await openInbox(page);
   await capture('empty');
-  await pressButton(page, 'Awaiting reply');
+  await clickButton(page, 'Awaiting reply');
   await capture('caught-up');
-  await pressButton(page, 'Saved replies');
+  await clickButton(page, 'Saved replies');
   await capture('saved-replies-empty');
 });
 

@@ -1,4 +1,5 @@
-import { getButton, getSearchField, getSearchResult, openSearch } from '../support/contacts';
+import { getSearchField, getSearchResult, openSearch } from '../support/contacts';
+import { getButton } from '../support/controls';
 import { expect, test } from '../support/screenshotFixtures';
 
 const SEARCH_URL = /\/contacts\?/;

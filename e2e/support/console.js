@@ -6,6 +6,7 @@ import { promisify } from 'node:util';
 import { expect } from '@playwright/test';
 
 import { getTestStackSettings, PROJECT_ROOT } from '../../dev/scripts/stackSettings';
+import { clickButton } from './controls';
 
 const stack = getTestStackSettings();
 
@@ -55,9 +56,7 @@ export async function addVirtualAuthenticator(cdpSession, options) {
   return () => cdpSession.send('WebAuthn.removeVirtualAuthenticator', { authenticatorId });
 }
 
-export function clickButton(scope, name) {
-  return scope.getByRole('button', { name, exact: true }).click();
-}
+export { clickButton };
 
 export async function acceptInvitation(page, link, name) {
   await page.goto(link);

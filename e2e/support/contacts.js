@@ -1,10 +1,8 @@
 import { expect } from '@playwright/test';
 
+import { getButton, getDialog } from './controls';
+
 export const getSearchField = (page) => page.getByRole('searchbox', { name: 'Search contacts' });
-
-export const getDialog = (page, name) => page.getByRole('dialog', { name });
-
-export const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
 
 export const getSearchResult = (page, displayName) =>
   page.getByRole('button').filter({ has: page.getByText(displayName, { exact: true }) });

@@ -16,8 +16,8 @@ export const test = baseTest.extend({
 
   publicApi: ({ request }, use) => use(createHttpClient(request, stack.apiUrl)),
 
-  workspace: async ({ standInApi, workspaceOptions }, use) =>
-    use(await standInApi.post('/workspaces', workspaceOptions)),
+  workspace: async ({ standInApi, timezoneId, workspaceOptions }, use) =>
+    use(await standInApi.post('/workspaces', { timeZone: timezoneId, ...workspaceOptions })),
 
   ownerApi: ({ request, workspace }, use) =>
     use(createHttpClient(request, stack.apiUrl, workspace.token)),

@@ -1,15 +1,13 @@
 import { expect } from '@playwright/test';
 
+import { clickButton } from './controls';
+
 export const getConversationRow = (page, handle) =>
   page.getByRole('button', { name: `${handle}, ` }).filter({ visible: true });
 
 export const getComposer = (page) => page.getByRole('textbox', { name: 'Message' });
 
 export const getMessage = (page, text) => page.getByRole('article').filter({ hasText: text });
-
-export async function pressButton(page, name) {
-  await page.getByRole('button', { name, exact: true }).click();
-}
 
 export async function openInbox(page) {
   await page.getByRole('tab', { name: /^Inbox/ }).click();
@@ -24,7 +22,7 @@ export async function openConversation(page, handle) {
 
 export async function sendReply(page, text) {
   await getComposer(page).fill(text);
-  await pressButton(page, 'Send');
+  await clickButton(page, 'Send');
 }
 
 /** Resolves to the texts of the DMs that the stand-in network has received, oldest first. */

@@ -41,11 +41,11 @@ function decodeDataUri(uri) {
 }
 
 export async function readSavedPhotos(page) {
-  const uris = await page.evaluate(() => window.storyServices.photoLibrary.savedPhotos.list());
+  const uris = await page.evaluate(() => window.leadlightDev.photoLibrary.savedPhotos.list());
   return uris.map(decodeDataUri);
 }
 
 export async function readSharedFrames(page) {
-  const uris = await page.evaluate(() => window.storyServices.storySharing.sharedFrames.list());
+  const uris = await page.evaluate(() => window.leadlightDev.storySharing.sharedFrames.list());
   return uris.map(decodeDataUri);
 }

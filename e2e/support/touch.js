@@ -37,9 +37,10 @@ export function createTouch(cdpSession) {
     await performGesture((progress) => [{ x: x + dx * progress, y: y + dy * progress }], options);
   }
 
-  async function longPress(target) {
+  async function longPress(target, { onBeforeRelease } = {}) {
     await dispatchTouchEvent('touchStart', [await resolvePoint(target)]);
     await sleep(LONG_PRESS_DURATION_MS);
+    await onBeforeRelease?.();
     await dispatchTouchEvent('touchEnd', []);
   }
 
