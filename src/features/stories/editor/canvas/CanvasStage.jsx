@@ -6,7 +6,9 @@ import { CANVAS_ASPECT_RATIO } from '../../document/format';
 /** Takes the free space and reports the width of the largest 9:16 canvas that fits. */
 export function CanvasStage({ overlay, onCanvasWidthChange, children }) {
   function reportCanvasWidth({ nativeEvent: { layout } }) {
-    onCanvasWidthChange(Math.floor(Math.min(layout.width, layout.height * CANVAS_ASPECT_RATIO)));
+    // A fractional margin would shift the layers against the canvas's edges.
+    const margin = Math.ceil(Math.max(layout.width - layout.height * CANVAS_ASPECT_RATIO, 0) / 2);
+    onCanvasWidthChange(layout.width - 2 * margin);
   }
 
   return (
