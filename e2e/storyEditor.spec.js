@@ -182,7 +182,7 @@ test('a pinch among 30 layers renders only the pinched layer, and only on releas
   touch,
 }) => {
   const frame = buildCrowdedFrame(30);
-  const takeRenderedLayerIds = await recordRenders(page, { EditableLayer: 'layer' });
+  const takeRenderedLayerIds = await recordRenders(page, { LayerContent: 'layer' });
   await editor.openStoryWith([frame]);
   const target = await editor.getCanvasPoint(frame.layers[0].x, frame.layers[0].y);
   await page.touchscreen.tap(target.x, target.y);

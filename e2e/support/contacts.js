@@ -2,6 +2,8 @@ import { expect } from '@playwright/test';
 
 import { getButton, getDialog } from './controls';
 
+export { getButton };
+
 export const getSearchField = (page) => page.getByRole('searchbox', { name: 'Search contacts' });
 
 export const getSearchResult = (page, displayName) =>

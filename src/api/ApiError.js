@@ -6,7 +6,7 @@ import { AxiosError } from 'axios';
  * none. `fields` maps field names to validation messages, and `body` is the
  * whole response body.
  */
-export class ApiError extends Error {
+class ApiError extends Error {
   constructor({ code, message, status = null, fields = {}, body = null }) {
     super(message);
     this.name = 'ApiError';

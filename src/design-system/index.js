@@ -34,6 +34,5 @@ export { FormTextField, TextField } from './components/TextField';
 export { TextInput } from './components/TextInput';
 export { hideToast, showToast, ToastHost } from './components/Toast';
 export { UnderlineTabs } from './components/UnderlineTabs';
-export { useSvgId } from './components/useSvgId';
 export { createThemedStyles, ThemeProvider, themes, useTheme } from './theme';
 export { durations, MIN_TOUCH_TARGET, radii, spacing } from './tokens/layout';

@@ -9,10 +9,6 @@ export function formatNumber(value) {
   return `${value < 0 ? MINUS_SIGN : ''}${decimalFormat.format(Math.abs(value))}`;
 }
 
-export function formatSignedNumber(value) {
-  return `${value > 0 ? '+' : ''}${formatNumber(value)}`;
-}
-
 /**
  * Scales `value` to three significant digits and a suffix: 12,340 becomes
  * `{ scaledValue: 12.3, suffix: 'k' }`. Hermes on iOS has no compact notation.

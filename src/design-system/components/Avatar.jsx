@@ -18,7 +18,7 @@ function getStableTone(seed) {
 }
 
 /** Shows the initials of `name` until `imageUrl` loads, or if it fails. */
-export function Avatar({ name, imageUrl, seed = name, tone, size = 44, style }) {
+export function Avatar({ name, imageUrl, seed = name, tone, size = 44 }) {
   // Keyed by URL because a virtualized list reuses this instance for other rows.
   const [failedUrl, setFailedUrl] = useState(null);
   const { foreground, tint } = useTheme().tones[tone ?? getStableTone(seed ?? '')];
@@ -26,7 +26,7 @@ export function Avatar({ name, imageUrl, seed = name, tone, size = 44, style }) 
   const shape = { width: size, height: size, borderRadius: size / 2 };
 
   return (
-    <View aria-hidden style={[styles.avatar, shape, { backgroundColor: tint }, style]}>
+    <View aria-hidden style={[styles.avatar, shape, { backgroundColor: tint }]}>
       {initials ? (
         <Text
           weight="bold"

@@ -20,21 +20,21 @@ export function Card({ isPadded = true, style, ...containerProps }) {
  * One slice of a card. Adjacent slices look like a single card with dividers,
  * so a virtualized list can render them as independent items.
  */
-export function GroupedRow({ isFirst, isLast, style, children }) {
+export function GroupedRow({ isFirst, isLast, children }) {
   const styles = useStyles();
 
   return (
-    <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow, style]}>
+    <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
       {!isFirst && <Divider isInset />}
       {children}
     </View>
   );
 }
 
-export function Divider({ isInset = false, style }) {
+export function Divider({ isInset = false }) {
   const styles = useStyles();
 
-  return <View style={[styles.divider, isInset && styles.inset, style]} />;
+  return <View style={[styles.divider, isInset && styles.inset]} />;
 }
 
 const useStyles = createThemedStyles(({ colors, radii, shadows, spacing }) => ({

@@ -7,17 +7,16 @@ import { useSvgId } from './useSvgId';
 const END_POINTS = {
   diagonal: { x2: '1', y2: '1' },
   vertical: { x2: '0', y2: '1' },
-  horizontal: { x2: '1', y2: '0' },
 };
 
 /** Fills its parent with two or more opaque `colors`, by default the brand's. */
-export function Gradient({ colors, direction = 'diagonal', style }) {
+export function Gradient({ colors, direction = 'diagonal' }) {
   const theme = useTheme();
   const gradientId = useSvgId();
   const stopColors = colors ?? [theme.colors.gradientStart, theme.colors.gradientEnd];
 
   return (
-    <View aria-hidden style={[StyleSheet.absoluteFill, styles.layer, style]}>
+    <View aria-hidden style={[StyleSheet.absoluteFill, styles.layer]}>
       <Svg width="100%" height="100%" viewBox="0 0 1 1" preserveAspectRatio="none">
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" {...END_POINTS[direction]}>

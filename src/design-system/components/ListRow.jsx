@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 
 import { createThemedStyles } from '../theme';
-import { Icon } from './Icon';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
 
@@ -13,7 +12,6 @@ export function ListRow({
   numberOfLines = 1,
   leading,
   trailing,
-  hasChevron = false,
   style,
   children,
   ...containerProps
@@ -34,7 +32,6 @@ export function ListRow({
         {children}
       </View>
       {trailing}
-      {hasChevron && <Icon name="chevron-right" color="textTertiary" />}
     </>
   );
 

@@ -1,9 +1,8 @@
-import Svg, { Circle, Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+import Svg, { Circle, G, Path } from 'react-native-svg';
 
 import { lightColors } from '../tokens/colors';
-import { useSvgId } from './useSvgId';
 
-const CAME_COLOR = '#2E1065';
+const PANE_BORDER_COLOR = '#2E1065';
 const LIGHT_COLOR = '#FCD34D';
 const WINDOW_OUTLINE = 'M27 80V42a23 23 0 0 1 46 0v38z';
 const PANES = [
@@ -19,20 +18,11 @@ const PANES = [
   { path: 'M73 63v17H50z', color: '#C4B5FD' },
 ];
 
-/** A leaded window with a light in it, on the brand's tile unless `hasTile` is false. */
-export function LogoMark({ size = 64, hasTile = true }) {
-  const gradientId = useSvgId();
-
+/** A leaded window with a light in it, for a violet surface. */
+export function LogoMark({ size }) {
   return (
-    <Svg aria-hidden width={size} height={size} viewBox={hasTile ? '0 0 100 100' : '15 14.5 70 70'}>
-      <Defs>
-        <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="1">
-          <Stop offset="0" stopColor={lightColors.gradientStart} />
-          <Stop offset="1" stopColor={lightColors.gradientEnd} />
-        </LinearGradient>
-      </Defs>
-      {hasTile && <Rect width="100" height="100" rx="24" fill={`url(#${gradientId})`} />}
-      <G stroke={CAME_COLOR} strokeWidth="2.2" strokeLinejoin="round">
+    <Svg aria-hidden width={size} height={size} viewBox="15 14.5 70 70">
+      <G stroke={PANE_BORDER_COLOR} strokeWidth="2.2" strokeLinejoin="round">
         {PANES.map((pane) => (
           <Path key={pane.path} d={pane.path} fill={pane.color} />
         ))}

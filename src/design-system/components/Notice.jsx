@@ -66,15 +66,11 @@ export function Notice({
 }
 
 /** A one-line strip across the screen for a global condition, such as being offline. */
-export function Banner({ tone = 'warning', icon, label, detail, style }) {
-  const { foreground, tint } = useTheme().tones[tone];
+export function Banner({ icon, label, detail }) {
+  const { foreground, tint } = useTheme().tones.warning;
 
   return (
-    <View
-      role="status"
-      aria-live="polite"
-      style={[styles.banner, { backgroundColor: tint }, style]}
-    >
+    <View role="status" aria-live="polite" style={[styles.banner, { backgroundColor: tint }]}>
       {icon && <Icon name={icon} size={16} color={foreground} />}
       <Text variant="label" style={{ color: foreground }}>
         {label}

@@ -5,13 +5,13 @@ import { createThemedStyles } from '../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
-const TAB_SCREEN_EDGES = ['top', 'left', 'right'];
-const STACK_SCREEN_EDGES = [...TAB_SCREEN_EDGES, 'bottom'];
+const EDGES_WITHOUT_BOTTOM = ['top', 'left', 'right'];
+const ALL_EDGES = [...EDGES_WITHOUT_BOTTOM, 'bottom'];
 
-/** The page inside the safe area. The tab bar covers the bottom inset when `hasTabBar`. */
+/** The page inside the safe area. Omit the bottom inset where a tab bar, list or footer covers it. */
 export function Screen({
-  hasTabBar = false,
-  edges = hasTabBar ? TAB_SCREEN_EDGES : STACK_SCREEN_EDGES,
+  hasBottomInset = true,
+  edges = hasBottomInset ? ALL_EDGES : EDGES_WITHOUT_BOTTOM,
   style,
   ...viewProps
 }) {
@@ -21,13 +21,13 @@ export function Screen({
 }
 
 /** A vertical scroll view with the page gutters. */
-export function ScreenScrollView({ contentContainerStyle, ...scrollProps }) {
+export function ScreenScrollView(scrollProps) {
   const styles = useStyles();
 
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.scrollContent, contentContainerStyle]}
+      contentContainerStyle={styles.scrollContent}
       {...scrollProps}
     />
   );

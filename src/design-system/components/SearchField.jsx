@@ -6,11 +6,11 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { TextInput } from './TextInput';
 
-export function SearchField({ label = 'Search', value, onChangeText, style, ...inputProps }) {
+export function SearchField({ label = 'Search', value, onChangeText, ...inputProps }) {
   const styles = useStyles();
 
   return (
-    <View style={[styles.field, style]}>
+    <View style={styles.field}>
       <Icon name="magnify" color="textSecondary" />
       <TextInput
         role="searchbox"

@@ -16,13 +16,13 @@ const ACTION_WIDTH = 104;
 export function SwipeRow({
   actionLabel,
   actionIcon,
-  tone = 'accent',
+
   onAction,
   disabled = false,
   children,
 }) {
   const styles = useStyles();
-  const { foreground, tint } = useTheme().tones[tone];
+  const { foreground, tint } = useTheme().tones.accent;
   const swipeableRef = useRef(null);
   const accessibilityProps = disabled
     ? {}

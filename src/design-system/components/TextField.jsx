@@ -22,10 +22,8 @@ export function TextField({
   error,
   hint,
   icon,
-  trailing,
   characterLimit,
   isSecure = false,
-  onFocus,
   onBlur,
   style,
   inputStyle,
@@ -35,11 +33,6 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   useErrorAnnouncement(error);
-
-  function handleFocus(event) {
-    setIsFocused(true);
-    onFocus?.(event);
-  }
 
   function handleBlur(event) {
     setIsFocused(false);
@@ -67,7 +60,7 @@ export function TextField({
           aria-invalid={Boolean(error)}
           value={value}
           secureTextEntry={isSecure && !isRevealed}
-          onFocus={handleFocus}
+          onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
           style={[styles.input, inputProps.multiline && styles.multilineInput, inputStyle]}
           {...inputProps}
@@ -81,7 +74,6 @@ export function TextField({
             onPress={() => setIsRevealed(!isRevealed)}
           />
         )}
-        {trailing}
       </View>
       {Boolean(error || hint || characterLimit) && (
         <View style={styles.footer}>

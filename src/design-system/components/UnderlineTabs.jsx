@@ -9,7 +9,7 @@ import { Pressable } from './Pressable';
 import { Text } from './Text';
 
 /** Scrolling `tabs` of `{ value, label, count? }` that keep the selected one centred. */
-export function UnderlineTabs({ tabs, value, onChange, label, style }) {
+export function UnderlineTabs({ tabs, value, onChange, label }) {
   const styles = useStyles();
   const scrollRef = useRef(null);
   const isMotionReduced = useReducedMotion();
@@ -31,7 +31,7 @@ export function UnderlineTabs({ tabs, value, onChange, label, style }) {
   }
 
   return (
-    <View style={[styles.bar, style]}>
+    <View style={styles.bar}>
       <ScrollView
         ref={scrollRef}
         horizontal

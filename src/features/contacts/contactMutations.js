@@ -1,9 +1,9 @@
 import { useIsMutating, useMutation } from '@tanstack/react-query';
 
 import { createQueryKey } from '../../api/queryKeys';
+import { useApplyConfirmedEvents } from '../../realtime/useApplyConfirmedEvents';
 import { deleteContact, mergeContact, searchContacts, updateContact } from './api';
 import { hasInstagramAccount, normalizeEmail } from './identity';
-import { useApplyConfirmedEvents } from './useApplyConfirmedEvents';
 
 export const CONTACT_ERROR_MESSAGES = {
   not_found: 'This contact has been deleted.',

@@ -2,9 +2,9 @@ import { useMutation } from '@tanstack/react-query';
 
 import { createQueryKey } from '../../api/queryKeys';
 import { compareNewestFirst } from '../../realtime/listRows';
+import { useApplyConfirmedEvents } from '../../realtime/useApplyConfirmedEvents';
 import { useLiveList } from '../../realtime/useLiveList';
 import { createNote, deleteNote, fetchNotes, updateNote } from './api';
-import { useApplyConfirmedEvents } from './useApplyConfirmedEvents';
 
 const compareNotes = compareNewestFirst('createdAt');
 

@@ -135,7 +135,7 @@ test('renames a story', async () => {
 });
 
 test.each([
-  ['   ', 'Enter a title.'],
+  ['   ', 'Enter a title'],
   ['a'.repeat(81), 'Use at most 80 characters'],
 ])('rejects the title %j', async (title, message) => {
   await submitTitle(title);

@@ -17,7 +17,7 @@ export function SignInHeader() {
       <View style={[styles.ring, styles.outerRing]} />
       <View style={[styles.ring, styles.innerRing]} />
       <View style={isTall ? styles.tallBrand : styles.shortBrand}>
-        <LogoMark size={isTall ? 72 : 40} hasTile={false} />
+        <LogoMark size={isTall ? 72 : 40} />
         <Text variant={isTall ? 'figure' : 'title'} color="onPrimary">
           Leadlight
         </Text>

@@ -4,10 +4,10 @@ import { StyleSheet } from 'react-native';
 
 import { useNow } from '../../../api/serverClock';
 import { QueryStates } from '../../../components/QueryStates';
+import { SearchButton } from '../../../components/SearchButton';
 import { useRefreshControl } from '../../../components/useRefreshControl';
 import {
   Avatar,
-  IconButton,
   LargeTitleHeader,
   Notice,
   Pressable,
@@ -31,11 +31,7 @@ function HeaderActions({ navigation }) {
 
   return (
     <>
-      <IconButton
-        icon="magnify"
-        label="Search"
-        onPress={() => navigation.navigate(ROUTES.SEARCH)}
-      />
+      <SearchButton />
       <Pressable
         aria-label="Settings"
         onPress={() => navigation.navigate(ROUTES.SETTINGS)}
@@ -99,7 +95,7 @@ export function HomeScreen({ navigation }) {
   useScrollToTop(scrollRef);
 
   return (
-    <Screen hasTabBar>
+    <Screen hasBottomInset={false}>
       <LargeTitleHeader
         title="This week"
         overline={homeQuery.data ? formatWeekRange(homeQuery.data) : 'Monday – Sunday'}

@@ -23,9 +23,6 @@ import { TranscriptSkeleton } from '../components/TranscriptSkeleton';
 import { useConversation } from '../hooks/conversations';
 import { useReplies } from '../hooks/replies';
 
-// The footer extends into the bottom inset.
-const SCREEN_EDGES = ['top', 'left', 'right'];
-
 function Conversation({ conversation }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -80,7 +77,7 @@ export function ConversationScreen({ navigation, route }) {
   const query = useConversation(route.params.conversationId);
 
   return (
-    <Screen edges={SCREEN_EDGES}>
+    <Screen hasBottomInset={false}>
       {!query.data && <BackHeader hasBorder title="Conversation" onBack={navigation.goBack} />}
       <QueryStates
         query={query}

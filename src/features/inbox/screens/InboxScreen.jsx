@@ -1,3 +1,4 @@
+import { SearchButton } from '../../../components/SearchButton';
 import { IconButton, LargeTitleHeader, Screen } from '../../../design-system';
 import { ROUTES } from '../../../navigation/routes';
 import { ConversationList } from '../components/ConversationList';
@@ -7,16 +8,12 @@ export function InboxScreen({ navigation, route }) {
   const filterName = route.params?.filter ?? 'all';
 
   return (
-    <Screen hasTabBar>
+    <Screen hasBottomInset={false}>
       <LargeTitleHeader
         title="Inbox"
         actions={
           <>
-            <IconButton
-              icon="magnify"
-              label="Search"
-              onPress={() => navigation.navigate(ROUTES.SEARCH)}
-            />
+            <SearchButton />
             <IconButton
               icon="text-box-multiple-outline"
               label="Saved replies"

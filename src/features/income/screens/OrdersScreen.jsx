@@ -24,7 +24,6 @@ import { useIncome, useOrders } from '../hooks';
 import { markDayBoundaries, omitOrdersBefore } from '../orderRows';
 import { PERIOD_OPTIONS, PERIODS } from '../periods';
 
-const SAFE_AREA_EDGES = ['top', 'left', 'right'];
 // At the top of the list, a new order appears on screen instead of above it.
 const SCROLL_ANCHORING = { autoscrollToTopThreshold: spacing.lg };
 const NO_REFINEMENT = { productId: null, isNotDownloaded: false };
@@ -86,7 +85,7 @@ export function OrdersScreen({ navigation, route }) {
   );
 
   return (
-    <Screen edges={SAFE_AREA_EDGES}>
+    <Screen hasBottomInset={false}>
       <BackHeader
         title="Orders"
         subtitle={describeTotals(income, filter, workspace)}

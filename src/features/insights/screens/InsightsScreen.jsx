@@ -19,7 +19,7 @@ export function InsightsScreen({ navigation, route }) {
   useScrollToTop(scrollRef);
 
   return (
-    <Screen hasTabBar>
+    <Screen hasBottomInset={false}>
       <LargeTitleHeader title="Insights" />
       <SegmentedControl
         label="Insights"

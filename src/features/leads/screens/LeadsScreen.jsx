@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 
 import { QueryStates } from '../../../components/QueryStates';
+import { SearchButton } from '../../../components/SearchButton';
 import { IconButton, LargeTitleHeader, Screen } from '../../../design-system';
 import { ROUTES } from '../../../navigation/routes';
 import { useRefetchStages, useStageDefinitions } from '../../stages/hooks';
@@ -22,11 +23,7 @@ function LeadsHeader({ navigation, filter, onOpenFilter }) {
       title="Leads"
       actions={
         <>
-          <IconButton
-            icon="magnify"
-            label="Search"
-            onPress={() => navigation.navigate(ROUTES.SEARCH)}
-          />
+          <SearchButton />
           <IconButton
             icon="filter-variant"
             label="Filter"
@@ -103,7 +100,7 @@ export function LeadsScreen({ navigation, route }) {
   }
 
   return (
-    <Screen hasTabBar>
+    <Screen hasBottomInset={false}>
       {selection.isSelecting ? (
         <SelectionHeader
           stageId={selectedStage.id}

@@ -7,15 +7,12 @@ import { SearchResults } from '../components/SearchResults';
 import { useContactSearch } from '../hooks';
 import { MAX_SEARCH_LENGTH } from '../searchText';
 
-// The list scrolls under the bottom inset.
-const SCREEN_EDGES = ['top', 'left', 'right'];
-
 export function SearchScreen({ navigation }) {
   const [typedText, setTypedText] = useState('');
   const search = useContactSearch(typedText);
 
   return (
-    <Screen edges={SCREEN_EDGES}>
+    <Screen hasBottomInset={false}>
       <BackHeader onBack={navigation.goBack}>
         <SearchField
           label="Search contacts"

@@ -8,7 +8,7 @@ import { createTextSchema } from '../../../utils/textSchema';
 import { MAX_TITLE_LENGTH } from '../document/format';
 
 const titleSchema = object({
-  title: createTextSchema(MAX_TITLE_LENGTH).required('Enter a title.'),
+  title: createTextSchema(MAX_TITLE_LENGTH).required('Enter a title'),
 });
 
 /** Mount it to open it. */

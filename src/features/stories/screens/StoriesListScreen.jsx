@@ -61,7 +61,7 @@ export function StoriesListScreen() {
   }
 
   return (
-    <Screen hasTabBar>
+    <Screen hasBottomInset={false}>
       <LargeTitleHeader
         title="Stories"
         actions={

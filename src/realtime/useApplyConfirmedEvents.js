@@ -1,4 +1,4 @@
-import { useLiveCache } from '../../realtime/liveCacheContext';
+import { useLiveCache } from './liveCacheContext';
 
 /**
  * Returns `(events) => void`, which shows the result of a completed write in every live query
