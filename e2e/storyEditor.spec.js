@@ -89,7 +89,7 @@ test('undo puts a dragged layer back on the canvas', async ({ editor }) => {
     .toMatchObject({ x: expect.closeTo(x), y: expect.closeTo(y) });
 });
 
-test('dragging a layer onto the bin deletes it', async ({ editor }) => {
+test('dragging a layer onto the delete target deletes it', async ({ editor }) => {
   await editor.openStoryWith([{ layers: [buildSticker('fire')] }]);
 
   await editor.dragOnCanvas([0.5, 0.5], [0.5, 0.91]);
@@ -97,7 +97,7 @@ test('dragging a layer onto the bin deletes it', async ({ editor }) => {
   await expect(editor.getLayer('Sticker: Fire')).toHaveCount(0);
 });
 
-test('a drag that the system cancels over the bin deletes nothing', async ({
+test('a drag that the system cancels over the delete target deletes nothing', async ({
   editor,
   cdpSession,
 }) => {

@@ -1,5 +1,5 @@
 /**
- * `localStorage` keys that play the phone's settings in the preview. The value
+ * `localStorage` keys that simulate the phone's settings in the preview. The value
  * `'true'` turns a setting on.
  */
 export const PHOTO_ACCESS_DENIED_KEY = 'device.photoAccessDenied';

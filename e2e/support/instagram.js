@@ -4,7 +4,7 @@ function createNumericId() {
   return `178${randomInt(1e13, 1e14)}`;
 }
 
-/** Plays the Instagram side of one workspace: posts signed webhooks and reads the sent DMs. */
+/** Simulates Instagram for one workspace: posts signed webhooks and reads the sent DMs. */
 export function createInstagram(publicApi, standInApi, workspace) {
   const account = { id: workspace.socialAccountId };
 

@@ -1,7 +1,5 @@
 import { expect } from '@playwright/test';
 
-/** Page objects and arrangement for the Leads screen and the stage editor. */
-
 export const getStageTab = (page, stageName) =>
   page.getByRole('tab', { name: new RegExp(`^${stageName}(,|$)`) });
 

@@ -26,7 +26,7 @@ const STORY_TITLE = 'Launch week';
 /** Chromium treats a finger that lifts while moving as a fling, and then ignores the next tap. */
 const waitForFingerToRest = () => sleep(150);
 
-/** Drives the story editor as a creator does. */
+/** The page object of the story editor. */
 function createStoryEditor({ page, openApp, ownerApi, cdpSession, touch }) {
   const canvas = page.getByTestId('story-canvas');
   const getButton = (name) => page.getByRole('button', { name, exact: true });

@@ -40,7 +40,7 @@ function DeleteTarget({ layerIdToDelete, unitSize }) {
   );
 }
 
-/** Shown while a layer moves: the areas that the network covers, snap lines and the bin. */
+/** Shown while a layer moves: the areas that the network covers, snap lines, the delete target. */
 export const DragGuides = memo(function DragGuides({ feedback, unitSize }) {
   const guidesStyle = useFadeStyle(feedback.isMovingLayer);
   const verticalGuideStyle = useFadeStyle(feedback.isSnappedX);
