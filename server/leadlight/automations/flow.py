@@ -9,7 +9,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from leadlight.automations.email_addresses import find_email_address, remove_email_addresses
-from leadlight.automations.keywords import contains_keyword, fold_keyword
+from leadlight.automations.keywords import contains_keyword, fold_keyword, remove_mentions
 from leadlight.automations.models import Automation, AutomationRun, RunStatus
 from leadlight.clock import get_current_time
 from leadlight.contact_lifecycle.emails import capture_email
@@ -40,7 +40,7 @@ from leadlight.inbox.reply_window import is_reply_window_open
 
 def find_automation(workspace_id: UUID, text: str) -> Automation | None:
     """Return the active automation whose keyword is in `text`. The longest keyword wins."""
-    folded_text = fold_keyword(remove_email_addresses(text))
+    folded_text = fold_keyword(remove_mentions(remove_email_addresses(text)))
     automations = db.session.scalars(
         select(Automation).filter_by(workspace_id=workspace_id, is_active=True)
     )

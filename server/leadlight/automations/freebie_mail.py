@@ -2,7 +2,6 @@
 
 import logging
 from datetime import timedelta
-from email.utils import formataddr, parseaddr
 from smtplib import SMTPRecipientsRefused
 from uuid import UUID
 
@@ -15,7 +14,6 @@ from leadlight.automations.freebies import Freebie, build_freebie_link, load_fre
 from leadlight.automations.models import Automation, AutomationRun, RunStatus
 from leadlight.change_log.service import commit_changes
 from leadlight.clock import get_current_time
-from leadlight.config import get_settings
 from leadlight.contacts.models import TimelineEventType
 from leadlight.contacts.timeline import add_timeline_event
 from leadlight.database import db
@@ -27,12 +25,13 @@ from leadlight.inbox.conversations import (
 from leadlight.inbox.models import AutomationState, AutomationStep, Conversation
 from leadlight.inbox.sending import send_queued_messages
 from leadlight.integrations.container import get_integrations
+from leadlight.integrations.smtp import NamedSenderMessage
 from leadlight.jobs import celery_app, compute_backoff, enqueue_task
 from leadlight.text import collapse_whitespace
 
 logger = logging.getLogger(__name__)
 
-# Flask-Mail sets no socket timeout, so the task has one.
+# The mailer's timeout applies to each SMTP operation, and this one to all of them together.
 SMTP_TIMEOUT_SECONDS = 30
 CLAIM_TIMEOUT = timedelta(seconds=2 * SMTP_TIMEOUT_SECONDS)
 # With exponential backoff, the last attempt is about an hour after the first.
@@ -109,10 +108,9 @@ def _claim_mail(run_id: UUID) -> Message | None:
 
 def _build_mail(freebie: Freebie) -> Message:
     context = {"freebie": freebie, "link": build_freebie_link(freebie.run.id)}
-    _, sender_address = parseaddr(get_settings().mail_sender)
-    return Message(
+    return NamedSenderMessage(
+        sender_name=collapse_whitespace(freebie.creator_name),
         subject=collapse_whitespace(f"Here’s your copy of {freebie.title}"),
-        sender=formataddr((collapse_whitespace(freebie.creator_name), sender_address)),
         recipients=[str(freebie.run.email)],
         body=render_template("freebies/mail.txt", **context),
         html=render_template("freebies/mail.html", **context),

@@ -22,6 +22,13 @@ _TOKEN = regex.compile(
 )
 # Compatibility normalisation would turn these symbols into letters and attach them to a word.
 _LETTERLIKE_SYMBOLS = regex.compile("[™℠ℹⓂ]")
+# A handle of several words. "@guide" alone is not one, so it still counts as the keyword.
+_COMPOUND_MENTION = regex.compile(r"(?<!\w)@_*+[A-Za-z0-9]++(?:[._]++[A-Za-z0-9]++)+")
+
+
+def remove_mentions(text: str) -> str:
+    """Tagging @rye.guide is not a request for GUIDE."""
+    return _COMPOUND_MENTION.sub(" ", text)
 
 
 def fold_keyword(text: str) -> str:

@@ -2,6 +2,9 @@
 
 import smtplib
 import ssl
+from email import message_from_bytes, policy
+from email.utils import formataddr, parseaddr
+from typing import Any
 
 from flask_mail import Connection, Message
 
@@ -10,6 +13,23 @@ from leadlight.extensions import mail
 
 TIMEOUT_SECONDS = 15
 IMPLICIT_TLS_PORT = 465
+
+
+class NamedSenderMessage(Message):
+    """A message from MAIL_SENDER's address under another name.
+
+    Flask-Mail garbles a `sender` name that is long or not ASCII, so this sets the header itself.
+    """
+
+    def __init__(self, sender_name: str, **fields: Any) -> None:
+        _, sender_address = parseaddr(get_settings().mail_sender)
+        super().__init__(sender=sender_address, **fields)
+        self.from_header = formataddr((sender_name, sender_address))
+
+    def as_bytes(self) -> bytes:
+        message = message_from_bytes(super().as_bytes())
+        message.replace_header("From", self.from_header)
+        return message.as_bytes(policy=policy.compat32.clone(linesep="\r\n", max_line_length=None))
 
 
 class _VerifiedConnection(Connection):
@@ -31,5 +51,9 @@ class _VerifiedConnection(Connection):
 
 class SmtpMailer:
     def send(self, message: Message) -> None:
+        for recipient in map(str, message.recipients):
+            # Flask-Mail encodes an international domain, but raises UnicodeEncodeError for this.
+            if not recipient.rpartition("@")[0].isascii():
+                raise smtplib.SMTPRecipientsRefused({recipient: (553, b"Local part is not ASCII")})
         with _VerifiedConnection(mail) as connection:
             connection.send(message)

@@ -69,6 +69,18 @@ def test_keyword_of_a_paused_automation_makes_no_lead(instagram, automation):
     assert count_rows(Lead) == 0
 
 
+@pytest.mark.parametrize(
+    ("text", "expected_lead_count"),
+    [("@rye.guide look!", 0), ("@the_guide_mom 😍", 0), ("@sam.rye guide", 1), ("@guide", 1)],
+)
+def test_keyword_inside_a_tagged_handle_is_ignored(
+    instagram, automation, text, expected_lead_count
+):
+    instagram.deliver_comment(text)
+
+    assert count_rows(Lead) == expected_lead_count
+
+
 def test_longest_keyword_wins(instagram, automation, workspace):
     AutomationFactory(workspace_id=workspace.id, keyword="Rye guide", opening_message="Rye!")
 

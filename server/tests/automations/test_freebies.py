@@ -1,6 +1,8 @@
 import re
 from datetime import timedelta
 from email import message_from_bytes, policy
+from email.header import decode_header, make_header
+from email.utils import getaddresses
 from functools import partial
 from smtplib import SMTPRecipientsRefused
 from unittest.mock import Mock
@@ -76,6 +78,23 @@ def test_workspace_name_stays_text_in_the_headers(request_freebie, workspace, ma
     [sender] = headers["From"].addresses
     assert sender.display_name == 'Zoë, "Bakes" Bcc: <x@example.com>'
     assert (sender.addr_spec, headers["Bcc"]) == ("hello@example.com", None)
+
+
+@pytest.mark.parametrize(
+    "name",
+    [
+        "Müller",
+        "Пекарня Марии Ивановой и друзей хлеба на закваске",
+        "The very long bakery, of Maya & friends (since 2020) London",
+    ],
+)
+def test_sender_name_is_encoded_once(request_freebie, workspace, mailer, name):
+    workspace.name = name
+
+    request_freebie()
+
+    [(encoded_name, _)] = getaddresses([message_from_bytes(mailer.messages[0].as_bytes())["From"]])
+    assert str(make_header(decode_header(encoded_name))) == name
 
 
 def test_following_the_link_records_nothing(request_freebie, anonymous_client):

@@ -1,4 +1,5 @@
 import socket
+from smtplib import SMTPRecipientsRefused
 
 import pytest
 from flask_mail import Message
@@ -48,3 +49,10 @@ def test_silent_mail_server_times_out(app, monkeypatch, silent_port):
 
     with pytest.raises(OSError, match="timed out"):
         smtp.SmtpMailer().send(Message("Hello", ["maya@example.com"], "Text"))
+
+
+def test_recipient_that_smtp_cannot_encode_is_refused(app, monkeypatch, silent_port):
+    monkeypatch.setattr(get_settings(), "mail_port", silent_port)
+
+    with pytest.raises(SMTPRecipientsRefused):
+        smtp.SmtpMailer().send(Message("Hello", ["josé@example.com"], "Text"))
