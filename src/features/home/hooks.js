@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 
 import { createQueryKey } from '../../api/queryKeys';
@@ -21,6 +22,7 @@ export function useHome() {
   return useQuery({
     queryKey: createQueryKey('home'),
     queryFn: ({ signal }) => fetchHome(signal),
+    subscribed: useIsFocused(),
     refetchInterval: REFETCH_INTERVAL_MS,
     meta: { invalidateOn: INVALIDATING_EVENTS },
   });

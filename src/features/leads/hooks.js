@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { createQueryKey } from '../../api/queryKeys';
@@ -28,6 +29,7 @@ export function useLeads(stageId, filter) {
     compare: compareNewestFirst('stageChangedAt'),
     embedded: [EMBEDDED_CONTACT_ACTIVITY],
     invalidateOn: filter.tag ? ['contact.updated'] : [],
+    subscribed: useIsFocused(),
   });
 }
 

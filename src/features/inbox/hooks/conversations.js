@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 
@@ -32,6 +33,7 @@ export function useConversations(filterName) {
     matches: (conversation) => matches(conversation, getServerNow()),
     compare,
     embedded: [EMBEDDED_CONTACT],
+    subscribed: useIsFocused(),
   });
   // A row stops awaiting a reply when its window closes, which causes no event.
   const data = useMemo(
