@@ -3,7 +3,8 @@ export const GAP_TIMEOUT_MS = 1_000;
 
 /**
  * Turns socket events into ordered batches of whole revisions. Server processes
- * emit independently, so a revision can arrive before its predecessor.
+ * emit independently, so a revision can arrive before its predecessor. A single
+ * revision is delivered at once, and a stream once per `BATCH_INTERVAL_MS`.
  *
  * `onBatch({baseRevision, revision, events})` receives every event after
  * `baseRevision` up to `revision`. `onGap(revision)` reports that events
@@ -39,6 +40,7 @@ export function createEventSequencer({ onBatch, onGap }) {
     }
     if (events.length > 0) {
       cancelGapTimer();
+      batchTimer = setTimeout(deliverBatch, BATCH_INTERVAL_MS);
       onBatch({ baseRevision, revision: deliveredRevision, events });
     }
     if (deliveredRevision < latestRevision) {
@@ -52,7 +54,7 @@ export function createEventSequencer({ onBatch, onGap }) {
       // Anything may have changed between the first requests and the handshake.
       skipToLatestRevision();
     } else {
-      batchTimer ??= setTimeout(deliverBatch, BATCH_INTERVAL_MS);
+      batchTimer ??= setTimeout(deliverBatch, 0);
     }
   }
 

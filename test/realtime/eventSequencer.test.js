@@ -36,6 +36,22 @@ test('delivers a burst of 200 events as one batch', () => {
   expect(onBatch.mock.calls).toEqual([[{ baseRevision: 10, revision: 210, events }]]);
 });
 
+test('delivers a single revision without delay', () => {
+  sequencer.receiveEvent(buildEvent(11));
+  jest.advanceTimersByTime(0);
+
+  expect(onBatch).toHaveBeenCalledTimes(1);
+});
+
+test('delivers 200 events per second in one batch per interval', () => {
+  for (let index = 0; index < 200; index += 1) {
+    sequencer.receiveEvent(buildEvent(11 + index));
+    jest.advanceTimersByTime(5);
+  }
+
+  expect(onBatch).toHaveBeenCalledTimes(1 + 1_000 / BATCH_INTERVAL_MS);
+});
+
 test('reorders a revision that arrives before its predecessor', () => {
   sequencer.receiveEvent(buildEvent(12));
   jest.advanceTimersByTime(BATCH_INTERVAL_MS);
