@@ -44,6 +44,16 @@ describe('states', () => {
     expect(screen.getByRole('progressbar', { name: 'Loading contact' })).toBeOnTheScreen();
   });
 
+  test('requests the timeline without waiting for the contact', async () => {
+    const server = mockContactServer();
+    mockRoute('GET /contacts/:id', createPendingResponse);
+    const requests = mockRoute('GET /contacts/:id/timeline', buildPage([]));
+
+    await renderContact(server);
+
+    await waitFor(() => expect(requests).toHaveLength(1));
+  });
+
   test('retries a failed load', async () => {
     const server = mockContactServer();
     mockRoute('GET /contacts/:id', createErrorResponse(500, 'server_error'));

@@ -4,12 +4,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PagedList } from '../../../components/PagedList';
 import { Chip, ChipRow, EmptyState, SectionHeader, spacing } from '../../../design-system';
-import { useTimeline } from '../hooks';
 import { TIMELINE_FILTERS } from '../timelineEvents';
 import { TimelineSkeleton } from './ContactSkeleton';
 import { TimelineRow } from './TimelineRow';
 
-const [ALL_EVENTS_FILTER] = TIMELINE_FILTERS;
 // Anchoring to a row would scroll the header whenever a note or tag changes its height.
 const SCROLL_POSITION_OPTIONS = { disabled: true };
 
@@ -29,12 +27,18 @@ function TimelineFilters({ selectedFilter, onSelect }) {
 }
 
 /** The screen's scroll view: `children`, then the filter chips and the paged events. */
-export function ContactTimeline({ contactId, onOpenConversation, onScroll, onRefresh, children }) {
+export function ContactTimeline({
+  timeline,
+  filter,
+  onFilterChange,
+  onOpenConversation,
+  onScroll,
+  onRefresh,
+  children,
+}) {
   const insets = useSafeAreaInsets();
-  const [filter, setFilter] = useState(ALL_EVENTS_FILTER);
   const [minHeight, setMinHeight] = useState(0);
   const viewportBottomRef = useRef(0);
-  const timeline = useTimeline(contactId, filter.types);
 
   function handleScroll({ nativeEvent: { contentOffset, layoutMeasurement } }) {
     viewportBottomRef.current = contentOffset.y + layoutMeasurement.height;
@@ -44,7 +48,7 @@ export function ContactTimeline({ contactId, onOpenConversation, onScroll, onRef
   function selectFilter(nextFilter) {
     // A shorter list would otherwise clamp the scroll offset and move the chips.
     setMinHeight(viewportBottomRef.current);
-    setFilter(nextFilter);
+    onFilterChange(nextFilter);
   }
 
   return (

@@ -15,16 +15,18 @@ import { ContactTimeline } from '../components/ContactTimeline';
 import { EditContactSheet } from '../components/EditContactSheet';
 import { NoteSheet } from '../components/NoteSheet';
 import { useIsRemovingContact } from '../contactMutations';
-import { useContact } from '../hooks';
+import { useContact, useTimeline } from '../hooks';
 import { useNoteDraft } from '../noteDraft';
 import { useNotes } from '../noteHooks';
+import { TIMELINE_FILTERS } from '../timelineEvents';
 
+const [ALL_EVENTS_FILTER] = TIMELINE_FILTERS;
 // The list scrolls under the bottom inset.
 const SCREEN_EDGES = ['top', 'left', 'right'];
 // The scroll offset at which the profile's name has left the viewport.
 const TITLE_SCROLL_OFFSET = 40;
 
-function Contact({ contact, notes, onOpenNote, onRefresh }) {
+function Contact({ contact, notes, onOpenNote, ...timelineProps }) {
   const navigation = useNavigation();
   const [isEditing, setIsEditing] = useState(false);
   const [isTitleVisible, setIsTitleVisible] = useState(false);
@@ -46,10 +48,9 @@ function Contact({ contact, notes, onOpenNote, onRefresh }) {
         onOpenConversation={onOpenConversation}
       />
       <ContactTimeline
-        contactId={contact.id}
+        {...timelineProps}
         onOpenConversation={onOpenConversation}
         onScroll={(offset) => setIsTitleVisible(offset > TITLE_SCROLL_OFFSET)}
-        onRefresh={onRefresh}
       >
         <ContactProfile contact={contact} onEdit={() => setIsEditing(true)} />
         <ClaimedEmailNotice contact={contact} onMerged={showRemainingContact} />
@@ -71,7 +72,10 @@ function Contact({ contact, notes, onOpenNote, onRefresh }) {
 export function ContactScreen({ navigation, route }) {
   const { contactId } = route.params;
   const query = useContact(contactId);
+  // The notes and the timeline load in parallel with the contact.
   const notes = useNotes(contactId);
+  const [filter, setFilter] = useState(ALL_EVENTS_FILTER);
+  const timeline = useTimeline(contactId, filter.types);
   const isRemoving = useIsRemovingContact(contactId);
   const { note, openNote, storeDraft, closeNote } = useNoteDraft(contactId);
 
@@ -99,6 +103,9 @@ export function ContactScreen({ navigation, route }) {
             key={contact.id}
             contact={contact}
             notes={notes}
+            timeline={timeline}
+            filter={filter}
+            onFilterChange={setFilter}
             onOpenNote={openNote}
             onRefresh={() => Promise.all([query.refetch(), notes.refetch()])}
           />
