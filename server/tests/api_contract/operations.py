@@ -58,7 +58,9 @@ SAMPLES = {
         }
     ),
     "POST /auth/password": Sample({"email": "maya@example.com", "password": "wrong"}),
-    "PATCH /contacts/{contact_id}": Sample({"name": "Sam", "email": "sam@example.com"}),
+    "PATCH /contacts/{contact_id}": Sample(
+        {"name": "Sam", "email": "sam@example.com", "claimedEmail": None}
+    ),
     "POST /contacts/{contact_id}/merge": Sample({"email": "{buyer_id}@example.com"}),
     "POST /contacts/{contact_id}/notes": Sample(
         {"id": "{note_id}", "body": "Call back"}, new_id_name="note_id"
