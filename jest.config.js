@@ -31,5 +31,5 @@ module.exports = {
   ],
   setupFilesAfterEnv: ['<rootDir>/test/setup/lifecycle.js'],
   // The first render in a file also transforms the React Native modules that it loads lazily.
-  testTimeout: 60_000,
+  testTimeout: 120_000,
 };

@@ -1,5 +1,5 @@
 import { clearAllMockStorages } from '@react-native-async-storage/async-storage/jest';
-import { cleanup, configure } from '@testing-library/react-native/pure';
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 import { setUpTests } from 'react-native-reanimated';
 
 import { mockServer, settleRequests } from './mockServer';
@@ -13,7 +13,7 @@ beforeAll(() => mockServer.listen({ onUnhandledRequest: 'error' }));
 // The app unmounts first, so that it makes no request or write after the mocks are reset. Testing
 // Library's own hook, which `pure` omits, lets timers update the app before it unmounts.
 afterEach(async () => {
-  cleanup();
+  await cleanupAsync();
   jest.useRealTimers();
   await settleRequests();
   mockServer.resetHandlers();
