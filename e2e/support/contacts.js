@@ -2,8 +2,6 @@ import { expect } from '@playwright/test';
 
 import { getButton, getDialog } from './controls';
 
-export { getButton };
-
 export const getSearchField = (page) => page.getByRole('searchbox', { name: 'Search contacts' });
 
 export const getSearchResult = (page, displayName) =>

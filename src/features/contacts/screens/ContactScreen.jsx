@@ -21,8 +21,6 @@ import { useNotes } from '../noteHooks';
 import { TIMELINE_FILTERS } from '../timelineEvents';
 
 const [ALL_EVENTS_FILTER] = TIMELINE_FILTERS;
-// The list scrolls under the bottom inset.
-const SCREEN_EDGES = ['top', 'left', 'right'];
 // The scroll offset at which the profile's name has left the viewport.
 const TITLE_SCROLL_OFFSET = 40;
 
@@ -90,7 +88,7 @@ export function ContactScreen({ navigation, route }) {
   );
 
   return (
-    <Screen edges={SCREEN_EDGES}>
+    <Screen hasBottomInset={false}>
       {!query.data && <BackHeader onBack={navigation.goBack} />}
       <QueryStates
         query={query}
