@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { useIsOnline } from '../../../api/connectivity';
+import { openLink } from '../../../components/openLink';
+import { useCopyText } from '../../../components/useCopyText';
 import { ActionSheet, BackHeader, IconButton, Text } from '../../../design-system';
-import { useCopyText } from '../../inbox/hooks/copyText';
-import { openLink } from '../../inbox/openLink';
 import { describeContact, getInstagramProfileUrl } from '../identity';
 import { DeleteContactSheet } from './DeleteContactSheet';
 

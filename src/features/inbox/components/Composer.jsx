@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { useIsOnline } from '../../../api/connectivity';
 import { useNow } from '../../../api/serverClock';
+import { useCopyText } from '../../../components/useCopyText';
 import { Chip, createThemedStyles, IconButton, showToast, Text } from '../../../design-system';
-import { useCopyText } from '../hooks/copyText';
 import { useSavedRepliesFor } from '../hooks/savedReplies';
 import { getLengthError } from '../messageText';
 import { useReplyStore } from '../ReplyStoreProvider';

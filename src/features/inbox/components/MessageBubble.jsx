@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
+import { openLink } from '../../../components/openLink';
+import { useCopyText } from '../../../components/useCopyText';
 import { createThemedStyles, Icon, Pressable, Text } from '../../../design-system';
-import { useCopyText } from '../hooks/copyText';
 import { UNSENT_MESSAGE_TEXT } from '../messagePreview';
 import { splitLinks } from '../messageText';
-import { openLink } from '../openLink';
 
 const COPY_ACTION = { name: 'copy', label: 'Copy' };
 

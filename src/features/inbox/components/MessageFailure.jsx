@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useCopyText } from '../../../components/useCopyText';
 import { Chip, Icon, spacing, Text } from '../../../design-system';
-import { useCopyText } from '../hooks/copyText';
 import { useReplyStore } from '../ReplyStoreProvider';
 
 /** The reason that `message` failed, with Retry, or with Copy if `onRetry` is null. */

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { Image, View } from 'react-native';
 
+import { openLink } from '../../../components/openLink';
 import { createThemedStyles, Icon, IconTile, Pressable, Text } from '../../../design-system';
 import { describeAttachmentKind, STORY_CONTEXT_LABELS } from '../attachments';
-import { openLink } from '../openLink';
 
 /** Instagram's media URLs expire, so a missing or failed image shows `children` instead. */
 function ExpiringImage({ url, label, style, children }) {

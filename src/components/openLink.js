@@ -1,6 +1,6 @@
 import { Linking } from 'react-native';
 
-import { showToast } from '../../design-system';
+import { showToast } from '../design-system';
 
 export function openLink(url) {
   Linking.openURL(url).catch(() =>

@@ -1,7 +1,7 @@
 import Clipboard from '@react-native-clipboard/clipboard';
 
-import { useServices } from '../../../app/services';
-import { showToast } from '../../../design-system';
+import { useServices } from '../app/services';
+import { showToast } from '../design-system';
 
 export function useCopyText() {
   const { haptics } = useServices();
