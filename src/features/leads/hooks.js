@@ -2,8 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { createQueryKey } from '../../api/queryKeys';
-import { compareNewestFirst } from '../../realtime/listRows';
 import { EMBEDDED_CONTACT } from '../../realtime/embeddedContact';
+import { compareNewestFirst } from '../../realtime/listRows';
 import { useLiveList } from '../../realtime/useLiveList';
 import { fetchLeads, fetchTags } from './api';
 import { matchesLeadFilter } from './leadFilter';

@@ -2,12 +2,12 @@ import { act, waitFor } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
 
 import { createFrame } from '../../../src/features/stories/document/factories';
+import { useStory } from '../../../src/features/stories/hooks';
 import {
   usePhotoSource,
   usePickPhotos,
-  useStory,
   useWriteFrames,
-} from '../../../src/features/stories/hooks';
+} from '../../../src/features/stories/mediaHooks';
 import {
   API_URL,
   createErrorResponse,

@@ -15,10 +15,9 @@ import { useWorkspace } from '../../../stores/session';
 import { formatDate } from '../../../utils/dates';
 import { formatRoundedMoney } from '../../../utils/money';
 import { formatNumber } from '../../../utils/numbers';
+import { MoveLeadSheet } from '../../leads/components/MoveLeadSheet';
 import { LEAD_SOURCES } from '../../leads/leadSources';
 import { describeLeadSource } from '../../leads/leadText';
-import { useMoveLeads } from '../../leads/useMoveLeads';
-import { StagePickerSheet } from '../../stages/components/StagePickerSheet';
 import { useStage } from '../../stages/hooks';
 import { getStageTone } from '../../stages/stageTone';
 
@@ -51,7 +50,6 @@ function StageStat({ lead }) {
   const styles = useStyles();
   const { tones } = useTheme();
   const stage = useStage(lead.stageId);
-  const moveLeads = useMoveLeads();
   const isOnline = useIsOnline();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
@@ -68,12 +66,7 @@ function StageStat({ lead }) {
         onPress={() => setIsPickerOpen(true)}
         style={styles.stage}
       />
-      <StagePickerSheet
-        isOpen={isPickerOpen}
-        stageId={lead.stageId}
-        onSelect={(selectedStage) => moveLeads([lead], selectedStage)}
-        onClose={() => setIsPickerOpen(false)}
-      />
+      <MoveLeadSheet lead={lead} isOpen={isPickerOpen} onClose={() => setIsPickerOpen(false)} />
     </>
   );
 }

@@ -17,8 +17,7 @@ import { ROUTES } from '../../../navigation/routes';
 import { useWorkspace } from '../../../stores/session';
 import { formatRoundedMoney } from '../../../utils/money';
 import { getContactAvatarProps, getContactDisplayName } from '../../../utils/names';
-import { useMoveLeads } from '../../leads/useMoveLeads';
-import { StagePickerSheet } from '../../stages/components/StagePickerSheet';
+import { MoveLeadSheet } from '../../leads/components/MoveLeadSheet';
 import { useStage } from '../../stages/hooks';
 import { getStageTone } from '../../stages/stageTone';
 import { useConversationActions } from '../hooks/conversations';
@@ -26,7 +25,6 @@ import { useConversationActions } from '../hooks/conversations';
 function StageButton({ lead }) {
   const styles = useStyles();
   const stage = useStage(lead.stageId);
-  const moveLeads = useMoveLeads();
   const isOnline = useIsOnline();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
@@ -49,12 +47,7 @@ function StageButton({ lead }) {
           style={styles.stageBadge}
         />
       </Pressable>
-      <StagePickerSheet
-        isOpen={isPickerOpen}
-        stageId={lead.stageId}
-        onSelect={(selectedStage) => moveLeads([lead], selectedStage)}
-        onClose={() => setIsPickerOpen(false)}
-      />
+      <MoveLeadSheet lead={lead} isOpen={isPickerOpen} onClose={() => setIsPickerOpen(false)} />
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { useAbortableTask } from '../editor/useAbortableTask';
-import { useWriteFrames } from '../hooks';
+import { useWriteFrames } from '../mediaHooks';
 import { layoutWrittenFrames } from './layoutFrames';
 
 /** Passes the laid-out frames to `onWritten`, unless the request was cancelled first. */

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { showToast } from '../../../design-system';
 import { PhotoAccessDeniedError } from '../../../utils/PhotoAccessDeniedError';
-import { usePickPhotos } from '../hooks';
+import { usePickPhotos } from '../mediaHooks';
 import { useAbortableTask } from './useAbortableTask';
 
 /**

@@ -5,7 +5,7 @@ import { releaseCapture } from 'react-native-view-shot';
 import { useServices } from '../../../app/services';
 import { PhotoAccessDeniedError } from '../../../utils/PhotoAccessDeniedError';
 import { useAbortableTask } from '../editor/useAbortableTask';
-import { useLoadPhotos, useQueueExports } from '../hooks';
+import { useLoadPhotos, useQueueExports } from '../mediaHooks';
 
 const IDLE_STATE = { status: 'idle' };
 

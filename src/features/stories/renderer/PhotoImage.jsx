@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
 import { Icon, themes } from '../../../design-system';
-import { usePhotoSource } from '../hooks';
+import { usePhotoSource } from '../mediaHooks';
 
 /** Fills its parent with a photo, or with a placeholder until the photo is on the device. */
 export function PhotoImage({ mediaKey, onLoad, onError }) {
