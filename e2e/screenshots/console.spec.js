@@ -63,6 +63,8 @@ test('signed out', async ({ page, capture, workspace, cdpSession, listMail }) =>
   await capture('recovery');
   await page.goto(`${CONSOLE_URL}/reset-password/unknown`);
   await capture('link-expired');
+  await page.goto(`${CONSOLE_URL}/data-deletion/5f1c0a9e7b3d4c28`);
+  await capture('data-deletion');
   await page.goto('about:blank');
   await page.setContent((await listMail(workspace.email))[0].html);
   await capture('mail');

@@ -101,7 +101,8 @@
   padding: 12px 14px;
   border-radius: var(--control-radius);
   background: var(--background);
-  white-space: pre-wrap;
+  overflow-x: auto;
+  contain: inline-size;
 }
 .event-format dl div {
   display: flex;
