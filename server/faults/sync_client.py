@@ -66,7 +66,9 @@ class SyncClient:
             self.latest_inbound_at = max(self.latest_inbound_at, sent_at)
 
     def _apply_complete_revisions(self) -> None:
-        while (events := self.pending_events.get(self.revision + 1)) and events[-1][1]["isLast"]:
+        while events := self.pending_events.get(self.revision + 1):
+            if len(events) < events[0][1]["eventCount"]:
+                return
             if any(self._is_invalidation(name, payload) for name, payload in events):
                 return
             for name, payload in self.pending_events.pop(self.revision + 1):

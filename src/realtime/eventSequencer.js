@@ -64,7 +64,7 @@ export function createEventSequencer({ onBatch, onGap }) {
       const { events = [] } = pendingRevisions.get(event.revision) ?? {};
       pendingRevisions.set(event.revision, {
         events: [...events, event],
-        isComplete: event.isLast,
+        isComplete: events.length + 1 === event.eventCount,
       });
     }
   }

@@ -4,7 +4,7 @@ import {
   GAP_TIMEOUT_MS,
 } from '../../src/realtime/eventSequencer';
 
-const buildEvent = (revision, isLast = true) => ({ name: 'lead.moved', revision, isLast });
+const buildEvent = (revision, eventCount = 1) => ({ name: 'lead.moved', revision, eventCount });
 
 let onBatch;
 let onGap;
@@ -62,8 +62,8 @@ test('reorders a revision that arrives before its predecessor', () => {
   expect(onGap).not.toHaveBeenCalled();
 });
 
-test('holds a revision until its last event', () => {
-  sequencer.receiveEvent(buildEvent(11, false));
+test('holds a revision until all of its events have arrived', () => {
+  sequencer.receiveEvent(buildEvent(11, 2));
   jest.advanceTimersByTime(BATCH_INTERVAL_MS);
 
   expect(onBatch).not.toHaveBeenCalled();

@@ -29,7 +29,7 @@ export async function completeHandshake() {
 export async function emitEvent(name, payload) {
   await completeHandshake();
   revision += 1;
-  await emitRawEvent(name, { revision, isLast: true, ...payload });
+  await emitRawEvent(name, { revision, eventCount: 1, ...payload });
   await act(() => new Promise((resolve) => setTimeout(resolve, 2 * BATCH_INTERVAL_MS)));
 }
 

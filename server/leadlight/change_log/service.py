@@ -122,8 +122,8 @@ def _emit_events(workspace_id: UUID, revision: int, changes: EventNamesByRow) ->
         for entity_type in dict.fromkeys(row_key.entity_type for row_key in changes)
         for named_payload in _build_events(entity_type, changes)
     ]
-    for event_number, (event_name, payload) in enumerate(events, start=1):
-        envelope = {"revision": revision, "isLast": event_number == len(events), **payload}
+    for event_name, payload in events:
+        envelope = {"revision": revision, "eventCount": len(events), **payload}
         socketio.emit(event_name, envelope, to=get_workspace_room(workspace_id))
 
 

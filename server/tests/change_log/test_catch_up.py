@@ -96,4 +96,4 @@ def test_change_to_many_rows_emits_one_invalidation(workspace, emitted_events):
 
     commit_changes()
 
-    assert [event.payload for event in emitted_events] == [{"revision": 1, "isLast": True}]
+    assert [event.payload for event in emitted_events] == [{"revision": 1, "eventCount": 1}]

@@ -89,7 +89,7 @@ def test_move_emits_the_moved_row(client, workspace, bought_stage_id, emitted_ev
 
     response = client.patch(f"/leads/{lead.id}", json={"stageId": bought_stage_id})
 
-    expected_payload = {"revision": 1, "isLast": True, "item": response.json}
+    expected_payload = {"revision": 1, "eventCount": 1, "item": response.json}
     assert get_payloads(emitted_events, "lead.moved") == [expected_payload]
 
 
