@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { useIsOnline } from '../../../api/connectivity';
 import { PagedList } from '../../../components/PagedList';
+import { IsSlidingContext, SlidingCell, useRowSlide } from '../../../components/SlidingCell';
+import { prependTopSpacer, TOP_SPACER } from '../../../components/topSpacer';
 import { EmptyState, spacing } from '../../../design-system';
 import { ROUTES } from '../../../navigation/routes';
 import { NotConnectedState } from '../../connections/components/NotConnectedState';
@@ -31,16 +33,13 @@ const EMPTY_STATES = {
   },
 };
 
-// FlashList keeps its first visible item in position. At the top that item is this spacer, so a
-// new first conversation comes into view instead of being inserted above the viewport.
-const TOP_SPACER = { id: 'topSpacer' };
-
 export function ConversationList({ filterName }) {
   const navigation = useNavigation();
   const list = useConversations(filterName);
   const { toggleArchived } = useConversationActions();
   const isOnline = useIsOnline();
   const socialStatus = useSocialStatus();
+  const { isSliding, startSlide } = useRowSlide();
   const listRef = useRef(null);
   useScrollToTop(listRef);
 
@@ -48,16 +47,24 @@ export function ConversationList({ filterName }) {
     (conversationId) => navigation.navigate(ROUTES.CONVERSATION, { conversationId }),
     [navigation],
   );
-  const items = useMemo(() => (list.data?.length ? [TOP_SPACER, ...list.data] : []), [list.data]);
+  const handleToggleArchived = useCallback(
+    (conversation) => {
+      startSlide();
+      toggleArchived(conversation);
+    },
+    [startSlide, toggleArchived],
+  );
+  const items = useMemo(() => prependTopSpacer(list.data ?? []), [list.data]);
   const showsConnectState = socialStatus === 'not_connected' && list.data?.length === 0;
 
   return (
-    <>
+    <IsSlidingContext value={isSliding}>
       {!showsConnectState && <ConnectionNotice style={styles.notice} />}
       <PagedList
         ref={listRef}
         list={list}
         data={items}
+        CellRendererComponent={SlidingCell}
         errorTitle="Couldn't load conversations"
         empty={
           showsConnectState ? (
@@ -76,12 +83,12 @@ export function ConversationList({ filterName }) {
               isLast={index === items.length - 1}
               canArchive={isOnline}
               onOpen={openConversation}
-              onToggleArchived={toggleArchived}
+              onToggleArchived={handleToggleArchived}
             />
           )
         }
       />
-    </>
+    </IsSlidingContext>
   );
 }
 

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { useIsOnline } from '../../../api/connectivity';
 import { PagedList } from '../../../components/PagedList';
+import { IsSlidingContext, SlidingCell, useRowSlide } from '../../../components/SlidingCell';
 import { prependTopSpacer, TOP_SPACER } from '../../../components/topSpacer';
 import { Button, createThemedStyles } from '../../../design-system';
 import { formatCount } from '../../../utils/numbers';
@@ -29,16 +30,18 @@ export function LeadList({ stage, stages, filter, selection, empty, onOpen, onMo
   const items = useMemo(() => prependTopSpacer(rows), [rows]);
   const chipStages = useMemo(() => orderStagesForMove(stages, stage), [stages, stage]);
   const { selectedIds, isSelecting, toggleLead } = selection;
+  const { isSliding, startSlide } = useRowSlide();
   useScrollToTop(listRef);
 
   const handleMove = useCallback(
     (lead, destination) => {
       if (Date.now() - lastMoveTimeRef.current > DOUBLE_TAP_INTERVAL_MS) {
         lastMoveTimeRef.current = Date.now();
+        startSlide();
         onMove([lead], destination);
       }
     },
-    [onMove],
+    [onMove, startSlide],
   );
 
   const renderLead = useCallback(
@@ -67,19 +70,22 @@ export function LeadList({ stage, stages, filter, selection, empty, onOpen, onMo
 
   return (
     <View style={styles.container}>
-      <PagedList
-        ref={listRef}
-        aria-label={`Leads in ${stage.name}`}
-        list={list}
-        data={items}
-        getItemType={getItemType}
-        renderItem={renderLead}
-        skeleton={<LeadsSkeleton />}
-        empty={empty}
-        errorTitle="Couldn't load your leads"
-        onRefresh={onRefresh}
-        {...listProps}
-      />
+      <IsSlidingContext value={isSliding}>
+        <PagedList
+          ref={listRef}
+          aria-label={`Leads in ${stage.name}`}
+          list={list}
+          data={items}
+          getItemType={getItemType}
+          CellRendererComponent={SlidingCell}
+          renderItem={renderLead}
+          skeleton={<LeadsSkeleton />}
+          empty={empty}
+          errorTitle="Couldn't load your leads"
+          onRefresh={onRefresh}
+          {...listProps}
+        />
+      </IsSlidingContext>
       {heldCount > 0 && (
         <Button
           size="small"
