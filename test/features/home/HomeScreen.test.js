@@ -16,6 +16,7 @@ import {
   renderScreen,
   setIsOnline,
 } from '../../support';
+import { buildConversation, buildLastMessage } from '../inbox/builders';
 
 const HOT_STAGE = { id: createId(), name: 'Hot', systemKey: null, leadCount: 96 };
 
@@ -109,6 +110,17 @@ test('opens a conversation whose window closes soon', async () => {
     name: ROUTES.CONVERSATION,
     params: { conversationId: conversation.id },
   });
+});
+
+test.each([
+  ['Not sent: It does', { status: 'failed' }],
+  ['Auto: It does', { automated: true }],
+])('previews an outbound last message as "%s"', async (expectedText, overrides) => {
+  const lastMessage = buildLastMessage({ direction: 'out', text: 'It does', ...overrides });
+
+  await renderHome({ replySoon: [buildConversation({ lastMessage })] });
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 test('shows a new workspace what is still missing', async () => {

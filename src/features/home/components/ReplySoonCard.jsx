@@ -3,6 +3,14 @@ import { getContactAvatarProps, getContactDisplayName } from '../../../utils/nam
 import { CountdownBadge } from '../../inbox/components/CountdownBadge';
 import { getMessagePreview } from '../../inbox/messagePreview';
 
+/** A row has no room for the inbox's badges, so their labels become prefixes. */
+function describeLastMessage(lastMessage) {
+  if (lastMessage?.status === 'failed') {
+    return `Not sent: ${lastMessage.text}`;
+  }
+  return `${lastMessage?.automated ? 'Auto: ' : ''}${getMessagePreview(lastMessage)}`;
+}
+
 export function ReplySoonCard({ conversations, onOpenConversation, onOpenInbox }) {
   if (conversations.length === 0) {
     return (
@@ -27,7 +35,7 @@ export function ReplySoonCard({ conversations, onOpenConversation, onOpenInbox }
           <ListRow
             leading={<Avatar {...getContactAvatarProps(contact)} size={40} />}
             title={getContactDisplayName(contact)}
-            subtitle={getMessagePreview(lastMessage)}
+            subtitle={describeLastMessage(lastMessage)}
             trailing={<CountdownBadge lastInboundAt={lastInboundAt} suffix="left" />}
             onPress={() => onOpenConversation(id)}
           />
