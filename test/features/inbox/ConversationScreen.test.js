@@ -1,5 +1,6 @@
 import Clipboard from '@react-native-clipboard/clipboard';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import Toast from 'react-native-toast-message';
 import { Image, Linking } from 'react-native';
 
 import { ROUTES } from '../../../src/navigation/routes';
@@ -226,6 +227,16 @@ describe('awaiting-reply queue', () => {
     await waitFor(() =>
       expect(updateRequests.map(({ body }) => body.awaitingReply)).toEqual([false, true]),
     );
+  });
+
+  test("hides the previous conversation's toast on the step to the next", async () => {
+    await renderConversation({ otherConversations: [buildConversation({ handle: 'theo.makes' })] });
+    const hideSpy = jest.spyOn(Toast, 'hide');
+    await pressButton('No reply needed');
+
+    await pressButton('Next: theo.makes');
+
+    expect(hideSpy).toHaveBeenCalledTimes(1);
   });
 
   test('steps to the next waiting conversation after a reply', async () => {

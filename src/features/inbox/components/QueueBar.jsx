@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useIsOnline } from '../../../api/connectivity';
 import { useNow } from '../../../api/serverClock';
-import { Chip, MIN_TOUCH_TARGET, spacing } from '../../../design-system';
+import { Chip, hideToast, MIN_TOUCH_TARGET, spacing } from '../../../design-system';
 import { ROUTES } from '../../../navigation/routes';
 import { getContactDisplayName } from '../../../utils/names';
 import { useConversationActions, useNextAwaitingConversation } from '../hooks/conversations';
@@ -18,6 +18,12 @@ export function QueueBar({ conversation }) {
   const isAwaiting = isAwaitingReply(conversation, now);
   const nextConversation = useNextAwaitingConversation(conversation.id);
   const { markNoReplyNeeded } = useConversationActions();
+
+  function openNextConversation() {
+    // A toast about this conversation would cover the next one's name.
+    hideToast();
+    navigation.replace(ROUTES.CONVERSATION, { conversationId: nextConversation.id });
+  }
 
   if (!nextConversation && !isReplyWindowOpen(conversation.lastInboundAt, now)) {
     return <View style={styles.spacer} />;
@@ -38,9 +44,7 @@ export function QueueBar({ conversation }) {
           tone="accent"
           label={`Next: ${getContactDisplayName(nextConversation.contact)}`}
           trailingIcon="arrow-right"
-          onPress={() =>
-            navigation.replace(ROUTES.CONVERSATION, { conversationId: nextConversation.id })
-          }
+          onPress={openNextConversation}
         />
       )}
     </View>
