@@ -1,4 +1,4 @@
-import { createContext, useCallback, useContext, useState } from 'react';
+import { createContext, useCallback, useContext, useEffect, useState } from 'react';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useDebouncedCallback } from 'use-debounce';
 
@@ -18,6 +18,8 @@ export function useRowSlide() {
   const isMotionReduced = useReducedMotion();
   const [isSliding, setIsSliding] = useState(false);
   const scheduleEnd = useDebouncedCallback(() => setIsSliding(false), SLIDE_PERIOD_MS);
+
+  useEffect(() => scheduleEnd.cancel, [scheduleEnd]);
 
   const startSlide = useCallback(() => {
     setIsSliding(!isMotionReduced);

@@ -163,6 +163,19 @@ describe('rows', () => {
 
     expect(await findRow()).toBeOnTheScreen();
   });
+
+  test('holds a new conversation while a finger is down', async () => {
+    mockConversations([buildConversation({ lastMessageAt: getTimeHoursAgo(2) })]);
+    await renderScreen(InboxScreen);
+    fireEvent(await findRow(), 'touchStart');
+
+    await emitEvent('conversation.updated', {
+      item: buildConversation({ handle: 'new.baker', lastMessageAt: getTimeHoursAgo(0) }),
+    });
+
+    expect(await screen.findByRole('button', { name: '1 new conversation' })).toBeOnTheScreen();
+    expect(screen.queryByText('new.baker')).not.toBeOnTheScreen();
+  });
 });
 
 describe('filters', () => {

@@ -1,11 +1,10 @@
-import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { useCallback, useMemo, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useIsOnline } from '../../../api/connectivity';
-import { PagedList } from '../../../components/PagedList';
-import { IsSlidingContext, SlidingCell, useRowSlide } from '../../../components/SlidingCell';
-import { prependTopSpacer, TOP_SPACER } from '../../../components/topSpacer';
+import { useRowSlide } from '../../../components/SlidingCell';
+import { SteadyList } from '../../../components/SteadyList';
 import { EmptyState, spacing } from '../../../design-system';
 import { ROUTES } from '../../../navigation/routes';
 import { NotConnectedState } from '../../connections/components/NotConnectedState';
@@ -40,8 +39,6 @@ export function ConversationList({ filterName }) {
   const isOnline = useIsOnline();
   const socialStatus = useSocialStatus();
   const { isSliding, startSlide } = useRowSlide();
-  const listRef = useRef(null);
-  useScrollToTop(listRef);
 
   const openConversation = useCallback(
     (conversationId) => navigation.navigate(ROUTES.CONVERSATION, { conversationId }),
@@ -54,17 +51,16 @@ export function ConversationList({ filterName }) {
     },
     [startSlide, toggleArchived],
   );
-  const items = useMemo(() => prependTopSpacer(list.data ?? []), [list.data]);
   const showsConnectState = socialStatus === 'not_connected' && list.data?.length === 0;
 
   return (
-    <IsSlidingContext value={isSliding}>
+    <>
       {!showsConnectState && <ConnectionNotice style={styles.notice} />}
-      <PagedList
-        ref={listRef}
+      <SteadyList
         list={list}
-        data={items}
-        CellRendererComponent={SlidingCell}
+        rowNoun="conversation"
+        topPadding={spacing.xs}
+        isSliding={isSliding}
         errorTitle="Couldn't load conversations"
         empty={
           showsConnectState ? (
@@ -73,26 +69,20 @@ export function ConversationList({ filterName }) {
             <EmptyState illustration="inbox" {...EMPTY_STATES[filterName]} />
           )
         }
-        renderItem={({ item, index }) =>
-          item === TOP_SPACER ? (
-            <View style={styles.topSpacer} />
-          ) : (
-            <ConversationRow
-              conversation={item}
-              isFirst={index === 1}
-              isLast={index === items.length - 1}
-              canArchive={isOnline}
-              onOpen={openConversation}
-              onToggleArchived={handleToggleArchived}
-            />
-          )
-        }
+        renderRow={(conversation, position) => (
+          <ConversationRow
+            {...position}
+            conversation={conversation}
+            canArchive={isOnline}
+            onOpen={openConversation}
+            onToggleArchived={handleToggleArchived}
+          />
+        )}
       />
-    </IsSlidingContext>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   notice: { marginHorizontal: spacing.gutter, marginVertical: spacing.xs },
-  topSpacer: { height: spacing.xs },
 });

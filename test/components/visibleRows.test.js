@@ -1,14 +1,14 @@
-import { EMPTY_VIEW, UPDATE_MODES, updateView } from '../../../src/features/leads/visibleLeads';
+import { EMPTY_VIEW, UPDATE_MODES, updateView } from '../../src/components/visibleRows';
 
 const { LIVE, HOLD_ARRIVALS, FROZEN } = UPDATE_MODES;
 
-const buildLeads = (ids) => ids.map((id) => ({ id }));
+const buildRows = (ids) => ids.map((id) => ({ id }));
 
 /** Starts from a view of `initialIds` and applies each of `updates` in `mode`. */
 function applyUpdates(mode, initialIds, ...updates) {
   const { rows, heldCount } = updates.reduce(
-    (view, ids) => updateView(view, buildLeads(ids), mode),
-    updateView(EMPTY_VIEW, buildLeads(initialIds), LIVE),
+    (view, ids) => updateView(view, buildRows(ids), mode),
+    updateView(EMPTY_VIEW, buildRows(initialIds), LIVE),
   );
   return { ids: rows.map((row) => row.id), heldCount };
 }

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { EMPTY_VIEW, UPDATE_MODES, updateView } from './visibleLeads';
+import { EMPTY_VIEW, UPDATE_MODES, updateView } from './visibleRows';
 
 /** How long after a touch arrivals stay held, so that a series of taps hits the intended rows. */
 const IDLE_DELAY_MS = 1_500;
@@ -17,18 +17,18 @@ function getUpdateMode(touchPhase, isScrolled) {
 }
 
 /**
- * Delays changes to `leads` that would shift a row under the user's finger. Spread `listProps` on
- * the list and render `rows`. Arrivals show once the list is idle at the top.
+ * Delays changes to `liveRows` that would shift a row under the user's finger. Spread `listProps`
+ * on the list and render `rows`. Arrivals show once the list is idle at the top.
  */
-export function useVisibleLeads(leads = EMPTY_VIEW.rows) {
+export function useVisibleRows(liveRows = EMPTY_VIEW.rows) {
   const [touchPhase, setTouchPhase] = useState('idle');
   const [isScrolled, setIsScrolled] = useState(false);
   const scrollRestTimerRef = useRef(null);
   const [{ view, ...inputs }, setSnapshot] = useState({ view: EMPTY_VIEW });
   const mode = getUpdateMode(touchPhase, isScrolled);
 
-  if (inputs.leads !== leads || inputs.mode !== mode) {
-    setSnapshot({ view: updateView(view, leads, mode), leads, mode });
+  if (inputs.liveRows !== liveRows || inputs.mode !== mode) {
+    setSnapshot({ view: updateView(view, liveRows, mode), liveRows, mode });
   }
 
   useEffect(() => {
