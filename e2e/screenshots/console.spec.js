@@ -5,7 +5,6 @@ import { PROJECT_ROOT } from '../../dev/scripts/stackSettings';
 import {
   acceptInvitation,
   addVirtualAuthenticator,
-  clickButton,
   CONSOLE_URL,
   createEmail,
   inviteMember,
@@ -13,6 +12,7 @@ import {
   runAccountCommand,
   waitForMailedLink,
 } from '../support/console';
+import { clickButton } from '../support/controls';
 import { test as baseTest, expect } from '../support/fixtures';
 import { submitCredentials } from '../support/signIn';
 

@@ -56,8 +56,6 @@ export async function addVirtualAuthenticator(cdpSession, options) {
   return () => cdpSession.send('WebAuthn.removeVirtualAuthenticator', { authenticatorId });
 }
 
-export { clickButton };
-
 export async function acceptInvitation(page, link, name) {
   await page.goto(link);
   await page.getByLabel('Your name').fill(name);

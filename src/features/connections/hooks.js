@@ -12,6 +12,11 @@ export function useConnections() {
   });
 }
 
+/** Returns Instagram's connection status, assuming `connected` until it has loaded. */
+export function useSocialStatus() {
+  return useConnections().data?.social.status ?? 'connected';
+}
+
 /** Returns a function that opens the web console in the browser. */
 export function useOpenConsole() {
   const { data } = useConnections();

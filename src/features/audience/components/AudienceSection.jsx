@@ -19,7 +19,7 @@ import {
 import { useWorkspace } from '../../../stores/session';
 import { formatTimeAgo } from '../../../utils/dates';
 import { NotConnectedState } from '../../connections/components/NotConnectedState';
-import { useConnections } from '../../connections/hooks';
+import { useSocialStatus } from '../../connections/hooks';
 import { useAudience, useTopPosts } from '../hooks';
 import { METRICS } from '../metrics';
 import { MetricCard } from './MetricCard';
@@ -36,7 +36,7 @@ function AudienceSkeleton() {
 
 function NoAudienceState() {
   const { socialAccountId } = useWorkspace();
-  const socialStatus = useConnections().data?.social.status ?? 'connected';
+  const socialStatus = useSocialStatus();
 
   return socialAccountId && socialStatus === 'connected' ? (
     <EmptyState

@@ -1,6 +1,5 @@
 import { Notice } from '../../../design-system';
-import { useOpenConsole } from '../../connections/hooks';
-import { useSocialStatus } from '../hooks/replies';
+import { useOpenConsole, useSocialStatus } from '../../connections/hooks';
 
 const NOTICES = {
   not_connected: {

@@ -8,8 +8,8 @@ import { SteadyList } from '../../../components/SteadyList';
 import { EmptyState, spacing } from '../../../design-system';
 import { ROUTES } from '../../../navigation/routes';
 import { NotConnectedState } from '../../connections/components/NotConnectedState';
+import { useSocialStatus } from '../../connections/hooks';
 import { useConversationActions, useConversations } from '../hooks/conversations';
-import { useSocialStatus } from '../hooks/replies';
 import { ConnectionNotice } from './ConnectionNotice';
 import { ConversationRow } from './ConversationRow';
 

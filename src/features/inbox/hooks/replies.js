@@ -9,7 +9,7 @@ import { useServices } from '../../../app/services';
 import { showToast } from '../../../design-system';
 import { useOptimisticMutation } from '../../../realtime/useOptimisticMutation';
 import { useUser } from '../../../stores/session';
-import { useConnections } from '../../connections/hooks';
+import { useSocialStatus } from '../../connections/hooks';
 import { createMessage, retryMessage } from '../api';
 import { UNDELIVERED_REASON } from '../replyStore';
 import { useReplyStore } from '../ReplyStoreProvider';
@@ -55,11 +55,6 @@ function predictEvents({ conversation, message, stopAutomation }) {
     automationState: stopAutomation ? 'stopped' : conversation.automationState,
   };
   return [...events, { name: 'conversation.updated', item }];
-}
-
-/** Returns Instagram's connection status, assuming `connected` until it has loaded. */
-export function useSocialStatus() {
-  return useConnections().data?.social.status ?? 'connected';
 }
 
 /**
