@@ -10,6 +10,7 @@ import { IconButton } from './IconButton';
 import { registerOpenSheet } from './openSheets';
 import { IsInsideSheetContext } from './sheetContext';
 import { Text } from './Text';
+import { hideToast } from './Toast';
 
 const ANIMATION_CONFIG = { duration: durations.normal };
 // On Android the sheet's pan would otherwise take over horizontal scrolling in its content.
@@ -60,6 +61,8 @@ function PresentedSheet({
 
   useEffect(() => {
     Keyboard.dismiss();
+    // An earlier toast, and its Undo button, would cover a row of the sheet.
+    hideToast();
     const modal = modalRef.current;
     modal.present();
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
