@@ -67,9 +67,10 @@ class Keyset:
         return statement.where(key < position if self.is_descending else key > position)
 
 
-def fetch_rows(statement: AnySelect) -> list[dict[str, Any]]:
+def fetch_rows(statement: AnySelect, **parameters: object) -> list[dict[str, Any]]:
     """Return plain dictionaries, which pydantic reads several times faster than result rows."""
-    result = db.session.execute(statement)
+    db.session.flush()
+    result = db.session.connection().execute(statement, parameters)
     column_names = list(result.keys())
     return [dict(zip(column_names, row, strict=True)) for row in result.all()]
 

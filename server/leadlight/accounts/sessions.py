@@ -4,10 +4,9 @@ from datetime import timedelta
 from typing import Literal
 from uuid import UUID
 
-from flask_jwt_extended import create_access_token, decode_token
-from flask_jwt_extended.exceptions import JWTExtendedException
+import jwt
+from flask_jwt_extended import create_access_token
 from flask_socketio import disconnect
-from jwt import PyJWTError
 from sqlalchemy import ColumnElement, bindparam, delete, func, select
 
 from leadlight.accounts.models import Role, SessionSocket, User, UserSession, Workspace
@@ -15,9 +14,11 @@ from leadlight.caller import Caller
 from leadlight.change_log.models import WorkspaceRevision
 from leadlight.change_log.service import commit_changes
 from leadlight.clock import get_current_time
+from leadlight.config import get_settings
 from leadlight.database import db
 from leadlight.extensions import socketio
 
+JWT_ALGORITHM = "HS256"
 SESSION_LIFETIME = timedelta(days=30)
 
 JwtPurpose = Literal["challenge", "session"]
@@ -49,9 +50,11 @@ def encode_token(purpose: JwtPurpose, row_id: UUID, lifetime: timedelta) -> str:
 
 def decode_token_subject(token: str, purpose: JwtPurpose) -> UUID | None:
     """Return the row ID in `token`, or None if it is invalid, expired or has another purpose."""
+    # Flask-JWT-Extended's decode_token parses the token three times, and this runs per request.
+    key = jwt.Key.load(get_settings().secret_key, JWT_ALGORITHM)
     try:
-        claims = decode_token(token)
-    except (PyJWTError, JWTExtendedException):
+        claims = jwt.decode(token, key, algorithms=[JWT_ALGORITHM])
+    except jwt.PyJWTError:
         return None
     return UUID(claims["sub"]) if claims.get("purpose") == purpose else None
 
@@ -93,7 +96,7 @@ def find_caller(token: str) -> Caller | None:
 
 def find_session_caller(session_id: UUID) -> Caller | None:
     parameters = {"session_id": session_id, "now": get_current_time()}
-    row = db.session.execute(_SELECT_CALLER, parameters).mappings().first()
+    row = db.session.connection().execute(_SELECT_CALLER, parameters).mappings().first()
     return None if row is None else Caller(**row)
 
 

@@ -37,6 +37,13 @@ class _RowKey(NamedTuple):
 
 
 EventNamesByRow = dict[_RowKey, str]
+ItemsById = dict[UUID, Any]
+
+
+class _Event(NamedTuple):
+    name: str
+    item: Any = None
+    removed_id: UUID | None = None
 
 
 def record_change(
@@ -52,8 +59,11 @@ def record_bulk_change(workspace_id: UUID, entity_type: EntityType) -> None:
     _get_pending_changes()[workspace_id][_RowKey(entity_type, None)] = entity_type.event
 
 
-def commit_changes() -> None:
-    """Commit the transaction with its recorded changes, then emit their events."""
+def commit_changes() -> ItemsById:
+    """Commit the transaction with its recorded changes and emit their events.
+
+    Return the items that the events carried, so that a response need not load them again.
+    """
     db.session.flush()
     pending_changes = db.session.info.pop("pending_changes", {})
     revisions = {
@@ -61,10 +71,12 @@ def commit_changes() -> None:
         for workspace_id in sorted(pending_changes)
     }
     db.session.commit()
+    items: ItemsById = {}
     for workspace_id, revision in revisions.items():
-        _emit_events(workspace_id, revision, pending_changes[workspace_id])
+        items |= _emit_events(workspace_id, revision, pending_changes[workspace_id])
     # Ends the transaction that read the events' rows.
     db.session.commit()
+    return items
 
 
 def get_workspace_room(workspace_id: UUID) -> str:
@@ -116,20 +128,23 @@ def _append_changes(workspace_id: UUID, changes: EventNamesByRow) -> int:
     return revision
 
 
-def _emit_events(workspace_id: UUID, revision: int, changes: EventNamesByRow) -> None:
+def _emit_events(workspace_id: UUID, revision: int, changes: EventNamesByRow) -> ItemsById:
     events = [
-        named_payload
+        built_event
         for entity_type in dict.fromkeys(row_key.entity_type for row_key in changes)
-        for named_payload in _build_events(entity_type, changes)
+        for built_event in _build_events(entity_type, changes)
     ]
-    for event_name, payload in events:
-        envelope = {"revision": revision, "eventCount": len(events), **payload}
-        socketio.emit(event_name, envelope, to=get_workspace_room(workspace_id))
+    for name, item, removed_id in events:
+        payload: dict[str, Any] = {"revision": revision, "eventCount": len(events)}
+        if item is not None:
+            payload["item"] = item.model_dump(mode="json")
+        if removed_id is not None:
+            payload["removedId"] = str(removed_id)
+        socketio.emit(name, payload, to=get_workspace_room(workspace_id))
+    return {item.id: item for _, item, _ in events if item is not None}
 
 
-def _build_events(
-    entity_type: EntityType, changes: EventNamesByRow
-) -> Iterator[tuple[str, dict[str, Any]]]:
+def _build_events(entity_type: EntityType, changes: EventNamesByRow) -> Iterator[_Event]:
     event_names = {
         row_key.entity_id: event_name
         for row_key, event_name in changes.items()
@@ -137,11 +152,11 @@ def _build_events(
     }
     is_bulk = _RowKey(entity_type, None) in changes or len(event_names) > MAX_ROW_EVENTS
     if is_bulk or entity_type.load_items is None:
-        yield entity_type.event, {}
+        yield _Event(entity_type.event)
         return
     items = {item.id: item for item in entity_type.load_items(list(event_names))}
     for entity_id, event_name in event_names.items():
         if entity_id in items:
-            yield event_name, {"item": items[entity_id].model_dump(mode="json")}
+            yield _Event(event_name, item=items[entity_id])
         else:
-            yield event_name, {"removedId": str(entity_id)}
+            yield _Event(event_name, removed_id=entity_id)

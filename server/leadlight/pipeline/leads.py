@@ -5,7 +5,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, exists, func, select, update
+from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, bindparam, exists, func, select, update
 
 from leadlight.caller import Caller
 from leadlight.change_log.entity_type import EntityType
@@ -34,9 +34,27 @@ _SELECT_LEADS = select(
 ).join_from(Lead, Contact)
 _KEYSET = Keyset(Lead.stage_changed_at, Lead.id)
 
+_HAS_GIVEN_ID = Lead.id == any_(bindparam("lead_ids", type_=ARRAY(Uuid)))
+_SELECT_LEADS_BY_ID = _SELECT_LEADS.where(_HAS_GIVEN_ID)
+_MOVE_LEADS = (
+    update(Lead)
+    .where(
+        _HAS_GIVEN_ID,
+        Lead.workspace_id == bindparam("caller_workspace_id"),
+        Lead.stage_id != bindparam("new_stage_id"),
+    )
+    .values(stage_id=bindparam("new_stage_id"), stage_changed_at=bindparam("now"))
+    .returning(Lead.id)
+)
+_LOCK_STAGE = (
+    select(Stage.id)
+    .filter_by(id=bindparam("stage_id"), workspace_id=bindparam("workspace_id"))
+    .with_for_update(read=True, key_share=True)
+)
+
 
 def _load_leads(lead_ids: Collection[UUID]) -> list[LeadResponse]:
-    rows = fetch_rows(_SELECT_LEADS.where(Lead.id.in_(lead_ids)))
+    rows = fetch_rows(_SELECT_LEADS_BY_ID, lead_ids=list(lead_ids))
     return [LeadResponse.model_validate(row) for row in rows]
 
 
@@ -78,31 +96,35 @@ def move_leads(
 ) -> LeadPage:
     """Move all of `lead_ids` to any stage, or none of them if one does not exist."""
     _lock_stage_against_deletion(caller, stage_id)
-    moved_ids = db.session.scalars(
-        update(Lead)
-        .where(
-            Lead.id.in_(lead_ids),
-            Lead.workspace_id == caller.workspace_id,
-            Lead.stage_id != stage_id,
-        )
-        .values(stage_id=stage_id, stage_changed_at=get_current_time())
-        .returning(Lead.id)
-    ).all()
+    parameters = {
+        "lead_ids": list(lead_ids),
+        "caller_workspace_id": caller.workspace_id,
+        "new_stage_id": stage_id,
+        "now": get_current_time(),
+    }
+    moved_ids = db.session.connection().scalars(_MOVE_LEADS, parameters).all()
+    _require_leads_exist(caller, set(lead_ids).difference(moved_ids))
     if restored_times:
         _restore_stage_times(moved_ids, restored_times)
-    rows = fetch_rows(
-        _SELECT_LEADS.where(Lead.id.in_(lead_ids), Lead.workspace_id == caller.workspace_id)
-    )
-    if len(rows) != len(set(lead_ids)):
-        raise NotFoundError("Lead")
     for lead_id in moved_ids:
         record_change(caller.workspace_id, LEAD, lead_id)
-    commit_changes()
-    return LeadPage(items=rows, revision=caller.revision)
+    leads = commit_changes()
+    other_leads = _load_leads(other_ids) if (other_ids := set(lead_ids) - leads.keys()) else []
+    return LeadPage(items=[*leads.values(), *other_leads], revision=caller.revision)
 
 
 def move_lead(caller: Caller, lead_id: UUID, stage_id: UUID) -> LeadResponse:
-    return move_leads(caller, [lead_id], stage_id).items[0]
+    return require_found(next(iter(move_leads(caller, [lead_id], stage_id).items), None), "Lead")
+
+
+def _require_leads_exist(caller: Caller, lead_ids: set[UUID]) -> None:
+    if not lead_ids:
+        return
+    statement = select(Lead.id).where(
+        Lead.id.in_(lead_ids), Lead.workspace_id == caller.workspace_id
+    )
+    if set(db.session.scalars(statement)) != lead_ids:
+        raise NotFoundError("Lead")
 
 
 def _restore_stage_times(lead_ids: Collection[UUID], times: Mapping[UUID, datetime]) -> None:
@@ -115,8 +137,8 @@ def _restore_stage_times(lead_ids: Collection[UUID], times: Mapping[UUID, dateti
 
 
 def _lock_stage_against_deletion(caller: Caller, stage_id: UUID) -> None:
-    statement = select(Stage.id).filter_by(id=stage_id, workspace_id=caller.workspace_id)
-    require_found(db.session.scalar(statement.with_for_update(read=True, key_share=True)), "Stage")
+    if not fetch_rows(_LOCK_STAGE, stage_id=stage_id, workspace_id=caller.workspace_id):
+        raise NotFoundError("Stage")
 
 
 def _find_changed_lead_ids(caller: Caller, since: int) -> set[UUID]:
