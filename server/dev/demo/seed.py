@@ -9,7 +9,8 @@ from dev.demo.leads import add_generated_journeys
 from dev.demo.sales import add_demo_sales
 from dev.settings import ACCOUNTS
 from dev.workspaces import create_user, create_workspace
-from leadlight.accounts.models import Role, User, Workspace
+from leadlight.accounts.connections import record_connection_activity
+from leadlight.accounts.models import Role, SocialConnection, User, Workspace
 from leadlight.automations.models import Automation
 from leadlight.database import db
 from leadlight.inbox.models import SavedReply
@@ -43,6 +44,7 @@ def add_demo_data(workspace: Workspace, owner: User, member: User) -> None:
     demo_workspace.insert_rows()
     add_demo_sales(workspace, demo_workspace.list_buyers())
     seed_audience(workspace.id)
+    record_connection_activity(SocialConnection, workspace.id)
     db.session.flush()
 
 
